@@ -1,0 +1,63 @@
+import { addDays } from "date-fns/addDays";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+
+/** Milliseconds since the epoch. Firestore stores it as a Timestamp (see stored.ts). */
+export type Instant = number;
+/** A calendar day, written YYYY-MM-DD. */
+export type Day = string;
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export interface WallClock {
+  day: Day;
+  /** HH:mm */
+  time: string;
+}
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function formatterFor(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formatters.get(timeZone) ??
+    new Intl.DateTimeFormat("en-GB", {
+      timeZone,
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
+      hour: "2-digit",
+      minute: "2-digit",
+      hourCycle: "h23",
+    });
+  formatters.set(timeZone, formatter);
+  return formatter;
+}
+
+/** What a clock in `timeZone` shows. Uses plain `format`, which Hermes has on both platforms. */
+export function wallClock(instant: Instant, timeZone: string): WallClock {
+  const [day, month, year, hour, minute] = formatterFor(timeZone).format(instant).split(/\D+/);
+  return { day: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+}
+
+/** Formats with a date-fns pattern; by default "Thu 7 Jan". */
+export function formatDay(day: Day, pattern = "EEE d MMM"): string {
+  return format(parseISO(day), pattern);
+}
+
+export function shiftDay(day: Day, days: number): Day {
+  return format(addDays(parseISO(day), days), "yyyy-MM-dd");
+}
+
+/** "Thu 7 Jan, 21:30" as a clock in `timeZone` shows it, wherever the phone is. */
+export function formatMoment(instant: Instant, timeZone: string): string {
+  const { day, time } = wallClock(instant, timeZone);
+  return `${formatDay(day)}, ${time}`;
+}
+
+/** "Mexico City" for America/Mexico_City. */
+export function zoneCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
+}
