@@ -1,0 +1,33 @@
+import { context } from "esbuild";
+import { copyFile, rm } from "node:fs/promises";
+import path from "node:path";
+import { portShift } from "../addresses";
+import { onShutdown, PlainError } from "./lifetime";
+import { ROOT } from "./programs";
+
+/** Bundles the dev functions entry into a folder that the emulator can load, and returns it. */
+export async function buildFunctions({ watch }: { watch: boolean }): Promise<string> {
+  // Not in the data folder: the emulator doesn't watch a path that has a dot folder in it.
+  const folder = path.join(ROOT, "dev/functions/dist", String(portShift()));
+  const build = await context({
+    entryPoints: [path.join(ROOT, "dev/functions/index.ts")],
+    outdir: path.join(folder, "lib"),
+    bundle: true,
+    platform: "node",
+    sourcemap: true,
+    // The emulator starts a process for each function, and one file loads faster than hundreds.
+    // It must share these two with the functions, though.
+    external: ["firebase-admin", "firebase-functions"],
+  });
+  onShutdown(async () => {
+    await build.dispose();
+    await rm(folder, { recursive: true, force: true });
+  });
+
+  await build.rebuild().catch(() => {
+    throw new PlainError("The functions didn't build.");
+  });
+  await copyFile(path.join(ROOT, "functions/package.json"), path.join(folder, "package.json"));
+  if (watch) await build.watch();
+  return folder;
+}

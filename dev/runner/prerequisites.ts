@@ -1,0 +1,28 @@
+import { once } from "node:events";
+import { existsSync } from "node:fs";
+import { createServer } from "node:net";
+import path from "node:path";
+import { portOf } from "../addresses";
+import type { Ports } from "../ports";
+import { PlainError } from "./lifetime";
+
+export function findOnPath(program: string): string | undefined {
+  const folders = process.env.PATH?.split(path.delimiter) ?? [];
+  return folders.map((folder) => path.join(folder, program)).find(existsSync);
+}
+
+export function requireProgram(program: string, remedy: string): void {
+  if (!findOnPath(program)) throw new PlainError(`\`${program}\` isn't on your PATH. ${remedy}`);
+}
+
+export async function requireFreePort(server: keyof Ports, host: string): Promise<void> {
+  const port = portOf(server);
+  const probe = createServer().listen(port, host);
+  await once(probe, "listening").catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== "EADDRINUSE") throw error;
+    throw new PlainError(
+      `Port ${port} (${server}) is in use. Stop what is using it, or move every port with ODDJAUNT_PORT_SHIFT.`,
+    );
+  });
+  await once(probe.close(), "close");
+}

@@ -1,0 +1,29 @@
+import { networkInterfaces } from "node:os";
+import logins from "../accounts.json";
+import { portOf } from "../addresses";
+
+function table(title: string, rows: string[][]): string {
+  const width = (column: number) => Math.max(...rows.map((row) => row[column]?.length ?? 0));
+  const lines = rows.map((row) => row.map((cell, column) => cell.padEnd(width(column))).join("  "));
+  return [title, ...lines.map((line) => `  ${line.trimEnd()}`)].join("\n");
+}
+
+function phoneAddresses(): string[][] {
+  return Object.values(networkInterfaces())
+    .flatMap((addresses) => addresses ?? [])
+    .filter(({ family, internal }) => family === "IPv4" && !internal)
+    .map(({ address }) => [`exp://${address}:${portOf("app")}`]);
+}
+
+/** What a developer needs to start using the running app. */
+export function welcome({ lan }: { lan: boolean }): string {
+  return [
+    `Oddjaunt is ready at http://localhost:${portOf("app")}`,
+    ...(lan ? [table("On a phone on this network, open in Expo Go", phoneAddresses())] : []),
+    table(
+      "Test logins",
+      logins.map(({ role, email, password }) => [role, email, password]),
+    ),
+    "Ctrl-C saves the data and stops everything.",
+  ].join("\n\n");
+}

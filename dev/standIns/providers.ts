@@ -1,0 +1,13 @@
+import type { Providers } from "../../functions/src/platform/backend";
+import { standInMediaRemover } from "./media/remover";
+
+/** The server's clients for the stand-ins at `url`. */
+export function standInProviders(url: string): Providers {
+  return {
+    payments: null,
+    media: standInMediaRemover(`${url}/media`),
+    languageModel: null,
+    socialTransport: () => Promise.reject(new Error("No social stand-in is connected.")),
+    photonUrl: `${url}/photon`,
+  };
+}
