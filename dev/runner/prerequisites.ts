@@ -6,13 +6,12 @@ import { portOf } from "../addresses";
 import type { Ports } from "../ports";
 import { PlainError } from "./lifetime";
 
-export function findOnPath(program: string): string | undefined {
+/** Returns the program's path. */
+export function requireProgram(program: string, remedy: string): string {
   const folders = process.env.PATH?.split(path.delimiter) ?? [];
-  return folders.map((folder) => path.join(folder, program)).find(existsSync);
-}
-
-export function requireProgram(program: string, remedy: string): void {
-  if (!findOnPath(program)) throw new PlainError(`\`${program}\` isn't on your PATH. ${remedy}`);
+  const found = folders.map((folder) => path.join(folder, program)).find(existsSync);
+  if (!found) throw new PlainError(`${program} isn't on your PATH. ${remedy}`);
+  return found;
 }
 
 export async function requireFreePort(server: keyof Ports, host: string): Promise<void> {

@@ -1,0 +1,14 @@
+import { withSampleVideo } from "../../../dev/seed/listings";
+import { experiences, videos } from "../../../functions/src/platform/collections";
+import { anExperience } from "../../support/models";
+import { createUser, profileOf } from "./users";
+
+/** An approved experience with a ready sample video. Its `host` can sign in. */
+export async function publishExperience(backend, { host, scene = "kayak", ...fields } = {}) {
+  const { db } = backend;
+  host ??= await createUser(backend, { role: "host", displayName: "Harbour Lanterns" });
+  const { experience, video } = withSampleVideo(anExperience(fields), profileOf(host), scene);
+  await videos(db).doc(video.id).set(video);
+  await experiences(db).doc(experience.id).set(experience);
+  return { ...experience, host };
+}

@@ -1,0 +1,50 @@
+import { test as base, expect } from "@playwright/test";
+import { publishExperience } from "./catalogue";
+import { watchForProblems } from "./pageProblems";
+import { openStackBackend } from "./stackBackend";
+import { claimTown } from "./towns";
+import { createUser } from "./users";
+
+export { expectAccessible } from "./accessibility";
+export { OFFLINE_ERRORS, REFUSALS } from "./pageProblems";
+export { callAs, signIn } from "./users";
+export { expect };
+
+export const test = base.extend({
+  backend: async ({}, provide) => {
+    const backend = openStackBackend();
+    await provide(backend);
+    await backend.close();
+  },
+
+  town: async ({ backend }, provide) => provide(await claimTown(backend)),
+
+  createUser: ({ backend, town }, provide) =>
+    provide((fields) =>
+      createUser(backend, { homeCity: town.name, homeLat: town.lat, homeLon: town.lon, ...fields }),
+    ),
+
+  publishExperience: ({ backend, town }, provide) =>
+    provide((fields) => publishExperience(backend, { lat: town.lat, lon: town.lon, ...fields })),
+
+  problems: async ({}, provide) => {
+    const problems = watchForProblems();
+    await provide(problems);
+    expect(problems.unexpected(), "errors and outside requests in the browser").toEqual([]);
+  },
+
+  allowErrors: ({ problems }, provide) => provide(problems.allow),
+
+  context: ({ context, problems }, provide) => {
+    problems.watch(context);
+    return provide(context);
+  },
+
+  /** Another person's phone: a page with its own storage and sign-in. */
+  secondPage: async ({ browser, problems }, provide) => {
+    const context = await browser.newContext();
+    problems.watch(context);
+    await provide(await context.newPage());
+    await context.close();
+  },
+});
