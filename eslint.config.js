@@ -35,6 +35,7 @@ module.exports = defineConfig([
   expo,
   {
     rules: {
+      "import/no-named-as-default-member": "off",
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones }],
     },

@@ -1,5 +1,6 @@
-import type { Auth } from "firebase-admin/auth";
-import type { Firestore } from "firebase-admin/firestore";
+import { initializeApp } from "firebase-admin/app";
+import { type Auth, getAuth } from "firebase-admin/auth";
+import { type Firestore, getFirestore } from "firebase-admin/firestore";
 import type { Instant } from "../../../domain/time";
 import type { LanguageModel } from "../providers/languageModel";
 import type { MediaRemover } from "../providers/mediaRemover";
@@ -20,4 +21,11 @@ export interface Backend extends Providers {
   db: Firestore;
   auth: Auth;
   now(): Instant;
+}
+
+/** The database's address comes from the environment. */
+export function createBackend(providers: Providers, app = initializeApp()): Backend {
+  const db = getFirestore(app);
+  db.settings({ ignoreUndefinedProperties: true });
+  return { ...providers, db, auth: getAuth(app), now: Date.now };
 }
