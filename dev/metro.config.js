@@ -6,5 +6,9 @@ const root = path.resolve(__dirname, "..");
 
 module.exports = withNativeWind(
   { ...getDefaultConfig(__dirname), watchFolders: [root] },
-  { input: path.join(root, "src/theme/global.css"), disableTypeScriptGeneration: true },
+  {
+    input: path.join(root, "src/theme/global.css"),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  },
 );

@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+interface StepperProps {
+  /** A plural noun, such as "Guests". */
+  label: string;
+  hint?: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange(value: number): void;
+}
+
+export function Stepper({ label, hint, value, min, max, onChange }: StepperProps) {
+  const { t } = useTranslation();
+  const things = label.toLowerCase();
+  return (
+    <View className="flex-row items-center gap-1">
+      <View className="flex-1">
+        <Text variant="strong">{label}</Text>
+        {hint ? (
+          <Text variant="small" color="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton
+        icon="minus"
+        variant="tint"
+        label={t("common.fewer", { things })}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text variant="title" aria-live="polite" className="min-w-9 text-center">
+        {value}
+      </Text>
+      <IconButton
+        icon="plus"
+        variant="tint"
+        label={t("common.more", { things })}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export { gradients, palette, TONES } from "./colors";
+export type { PaletteColor, Tone } from "./colors";
+export { elevation } from "./elevation";

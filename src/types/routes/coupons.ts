@@ -1,0 +1,1 @@
+export type CouponRoutes = { Coupons: undefined };

@@ -1,0 +1,1 @@
+export type HostRoutes = { HostProfile: { hostId: string } };

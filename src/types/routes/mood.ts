@@ -1,0 +1,1 @@
+export type MoodRoutes = { Import: { text?: string } | undefined };

@@ -1,0 +1,35 @@
+const path = require("node:path");
+const { platformSelect } = require("nativewind/theme");
+const { palette } = require("./src/theme/colors");
+
+// A browser needs to be told what to fall back on for scripts that the font lacks; a phone knows.
+const family = (name) => platformSelect({ web: `${name}, system-ui, sans-serif`, default: name });
+
+/** @type {import("tailwindcss").Config} */
+module.exports = {
+  content: [path.join(__dirname, "App.tsx"), path.join(__dirname, "src/**/*.{ts,tsx}")],
+  presets: [require("nativewind/preset")],
+  darkMode: "class",
+  theme: {
+    colors: { ...palette, transparent: "transparent" },
+    fontFamily: {
+      display: family("Baloo2_700Bold"),
+      body: family("Inter_400Regular"),
+      strong: family("Inter_600SemiBold"),
+    },
+    fontSize: {
+      display: ["28px", "36px"],
+      title: ["22px", "29px"],
+      heading: ["17px", "23px"],
+      field: "16px",
+      body: ["15px", "21px"],
+      small: ["13px", "18px"],
+      label: ["12px", "16px"],
+      tiny: ["11px", "14px"],
+    },
+    extend: {
+      borderRadius: { field: "12px", card: "24px" },
+      maxWidth: { phone: "480px" },
+    },
+  },
+};
