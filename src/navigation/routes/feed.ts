@@ -1,0 +1,5 @@
+import type { RouteTable, TabTable } from "../../types/navigation";
+
+export const feedRoutes: RouteTable = {};
+
+export const feedTabs: TabTable = {};

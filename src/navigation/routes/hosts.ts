@@ -1,0 +1,5 @@
+import type { RouteTable, TabTable } from "../../types/navigation";
+
+export const hostRoutes: RouteTable = {};
+
+export const hostTabs: TabTable = {};
