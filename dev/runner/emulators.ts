@@ -1,4 +1,4 @@
-import axios from "axios";
+import { create as httpClient } from "axios";
 import { existsSync } from "node:fs";
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
@@ -18,7 +18,16 @@ interface EmulatorOptions {
   functionsDir?: string;
 }
 
-const control = axios.create({ proxy: false });
+/** What is left is the functions' own logging, and real warnings. */
+const ROUTINE_LINES = [
+  /^(i |✔ |[│┌├└])/,
+  /Emulator Hub|reserved ports|Issues\? Report/,
+  /request verification passed/,
+  /requested "node" version|outdated version|drop support for Java|variable override/,
+  /has exited upon receiving signal/,
+];
+
+const control = httpClient({ proxy: false });
 
 function emulatorConfig({ host, dataDir, functionsDir }: EmulatorOptions) {
   const internal = (server: keyof Ports) => ({ host: LOOPBACK, port: portOf(server) });
@@ -64,10 +73,12 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
       FUNCTIONS_DISCOVERY_TIMEOUT: "120",
       // Lists the functions through a file; otherwise it takes a random port near ours.
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
+      // Otherwise it waits for the registry's newest versions on every reload.
+      npm_config_offline: "true",
       NO_UPDATE_NOTIFIER: "1",
     },
     readyLine: /All emulators ready/,
-    noise: /^(i |✔ |│|[┌├└]|\s*$)|Emulator Hub|reserved ports|Issues\?|verification passed/,
+    noise: ROUTINE_LINES,
   });
   // Interrupted while it starts, the CLI leaves Java running and saves only part of the data.
   onShutdown(() => Promise.allSettled([started]));

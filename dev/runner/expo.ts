@@ -1,4 +1,4 @@
-import axios from "axios";
+import { create as httpClient } from "axios";
 import express from "express";
 import path from "node:path";
 import { LOOPBACK, portOf, urlOf } from "../addresses";
@@ -8,7 +8,12 @@ import { scratchFolder } from "./scratchFolder";
 import { serve } from "./serve";
 
 const DEV_PROJECT = path.join(ROOT, "dev");
-const env = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
+const env = {
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  EXPO_NO_TYPESCRIPT_SETUP: "1",
+  EXPO_UNSTABLE_HEADLESS: "1",
+};
 
 /** Starts Expo's dev server, and waits until it has built the web bundle. */
 export async function serveLiveApp(host: string): Promise<void> {
@@ -17,10 +22,10 @@ export async function serveLiveApp(host: string): Promise<void> {
     cwd: DEV_PROJECT,
     env,
     readyLine: /Waiting on/,
-    noise: /^\s*$|Logs for your project|[░▓]/,
+    noise: [/Logs for your project/, /[░▓]/],
   });
 
-  const metro = axios.create({ baseURL: urlOf("app"), proxy: false, responseType: "text" });
+  const metro = httpClient({ baseURL: urlOf("app"), proxy: false, responseType: "text" });
   const page = await metro.get<string>("/", { headers: { Accept: "text/html" } });
   const [, bundle = ""] = /<script src="([^"]+\.bundle[^"]*)"/.exec(page.data) ?? [];
   const built = await metro.get(bundle, { validateStatus: null });

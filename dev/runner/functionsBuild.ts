@@ -1,14 +1,15 @@
 import { context } from "esbuild";
-import { copyFile, rm } from "node:fs/promises";
+import { rm, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { dependencies, main } from "../../functions/package.json";
 import { portShift } from "../addresses";
 import { onShutdown, PlainError } from "./lifetime";
 import { ROOT } from "./programs";
 
 /** Bundles the dev functions entry into a folder that the emulator can load, and returns it. */
 export async function buildFunctions({ watch }: { watch: boolean }): Promise<string> {
-  // Not in the data folder: the emulator doesn't watch a path that has a dot folder in it.
-  const folder = path.join(ROOT, "dev/functions/dist", String(portShift()));
+  // Under functions/, it finds that workspace's packages. A deploy leaves dist/ out.
+  const folder = path.join(ROOT, "functions/dist", String(portShift()));
   const build = await context({
     entryPoints: [path.join(ROOT, "dev/functions/index.ts")],
     outdir: path.join(folder, "lib"),
@@ -27,7 +28,7 @@ export async function buildFunctions({ watch }: { watch: boolean }): Promise<str
   await build.rebuild().catch(() => {
     throw new PlainError("The functions didn't build.");
   });
-  await copyFile(path.join(ROOT, "functions/package.json"), path.join(folder, "package.json"));
+  await writeFile(path.join(folder, "package.json"), JSON.stringify({ main, dependencies }));
   if (watch) await build.watch();
   return folder;
 }

@@ -2,6 +2,7 @@ import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
 import { createInterface } from "node:readline";
+import { stripVTControlCharacters } from "node:util";
 import { onShutdown, PlainError, shutDownWith, shuttingDown } from "./lifetime";
 
 export const ROOT = path.resolve(__dirname, "../..");
@@ -54,8 +55,8 @@ export async function succeeds(command: Command, options: ProgramOptions = {}): 
 interface ServiceOptions extends ProgramOptions {
   /** The line of output which says that it is up. */
   readyLine: RegExp;
-  /** Later output is shown, except for lines that match this. */
-  noise: RegExp;
+  /** Later output is shown, except for lines that match one of these. */
+  noise: RegExp[];
 }
 
 /** Starts a program that must keep running. What it prints while starting is shown if it fails. */
@@ -64,8 +65,12 @@ export function startService(command: Command, { readyLine, noise, ...options }:
   let startUpLog: string[] | null = [];
 
   return new Promise<string>((resolve, reject) => {
-    const readLine = (line: string) => {
-      if (!startUpLog) return noise.test(line) || console.log(line);
+    const readLine = (coloured: string) => {
+      const line = stripVTControlCharacters(coloured).trimEnd();
+      if (!startUpLog) {
+        if (line && !noise.some((pattern) => pattern.test(line))) console.log(line);
+        return;
+      }
       startUpLog.push(line);
       if (!readyLine.test(line)) return;
       resolve(startUpLog.join("\n"));
