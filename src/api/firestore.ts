@@ -99,9 +99,11 @@ export function liveList<Model>(
   };
 }
 
+export function transact<Result>(work: (batch: Transaction) => Promise<Result>): Promise<Result> {
+  return runTransaction(getFirestore(), work, { maxAttempts: 2 });
+}
+
 /** Writes at once or fails. Offline, a plain `setDoc` would hang, and die with the app. */
 export function writeNow(write: (batch: Transaction) => unknown): Promise<void> {
-  return runTransaction(getFirestore(), async (batch) => void (await write(batch)), {
-    maxAttempts: 2,
-  });
+  return transact(async (batch) => void (await write(batch)));
 }

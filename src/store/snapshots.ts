@@ -1,6 +1,6 @@
 import { createAction, type Reducer } from "@reduxjs/toolkit";
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
-import type { Retention } from "../api/firestore";
+import type { LiveQuery, Retention } from "../api/firestore";
 
 export const snapshotArrived = createAction<{ key: string; retention: Retention; data: unknown }>(
   "snapshots/arrived",
@@ -25,3 +25,10 @@ export const snapshotShelves = {
   recent: shelf("recent", 20),
   always: shelf("always", Infinity),
 };
+
+export function storedResult<Data>(
+  shelves: Record<Retention, Record<string, unknown>>,
+  { retention, key }: LiveQuery<Data>,
+): Data | undefined {
+  return shelves[retention][key] as Data | undefined;
+}
