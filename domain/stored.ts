@@ -35,7 +35,7 @@ export function toStored(fields: object): Fields {
   ) as Fields;
 }
 
-export function fromStored<Model>(fields: object): Model {
+export function fromStored<Model>(fields: object | undefined): Model {
   return mapLeaves(fields, (leaf) =>
     isTimestamp(leaf) ? Math.floor(leaf.toMillis()) : leaf,
   ) as Model;

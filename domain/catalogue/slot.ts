@@ -1,3 +1,4 @@
+import { hasLapsed, type Holds } from "../booking/holds";
 import type { Instant } from "../time";
 
 export const MAX_CAPACITY = 500;
@@ -10,16 +11,17 @@ export interface Slot {
   capacity: number;
   /** Seats paid for or held, counting lapsed holds that nothing has cleared yet. */
   booked: number;
-  /** Unpaid holds by booking id, which says nothing of who holds. */
-  holds?: Record<string, { guests: number; heldUntil: Instant }>;
+  /** A booking's id says nothing of who holds. */
+  holds?: Holds<{ guests: number }>;
   /** Present once the host has called the date off. */
   callOffReason?: string;
+  /** True from then until every guest has been refunded, so that the sweep can finish the job. */
+  isCallingOff?: boolean;
 }
 
-/** A lapsed hold stops counting at once, whether or not the sweep has reached it. */
 export function seatsLeft(slot: Slot, now: Instant): number {
   const lapsed = Object.values(slot.holds ?? {})
-    .filter((hold) => hold.heldUntil <= now)
+    .filter((hold) => hasLapsed(hold, now))
     .reduce((seats, hold) => seats + hold.guests, 0);
   return Math.max(0, slot.capacity - slot.booked + lapsed);
 }

@@ -1,0 +1,52 @@
+import { z } from "zod";
+import { LISTING_LIMITS } from "../catalogue/experience";
+import { MAX_CAPACITY } from "../catalogue/slot";
+import { contract } from "../contract";
+import { couponCode, couponCodeOrBlank } from "../coupons/code";
+import type { CouponTerms } from "../coupons/coupon";
+import { documentId } from "../fields";
+import { currencyCode } from "../money";
+import type { BookingStatus } from "./booking";
+import type { Price } from "./price";
+
+const GUESTS_PROBLEM = `Book a whole number of guests, from 1 to ${MAX_CAPACITY}.`;
+const guests = z.int(GUESTS_PROBLEM).min(1).max(MAX_CAPACITY);
+const ofBooking = z.object({ bookingId: documentId });
+
+export interface PaymentReference {
+  bookingId: string;
+  status: BookingStatus;
+  paymentIntentId: string;
+}
+
+/** Repeating a `requestId` gives the same booking, so a lost reply is safe to ask for again. */
+export const createBooking = contract(
+  "createBooking",
+  z.object({
+    requestId: z.guid("Send a UUID.").toLowerCase(),
+    slotId: documentId,
+    guests,
+    couponCode: couponCodeOrBlank.nullish().transform((code) => code || undefined),
+    expectedTotalMinor: z.int().min(0),
+    expectedCurrency: currencyCode.optional(),
+    expectedCancelHours: z.int().min(0).max(LISTING_LIMITS.cancelHoursBefore).optional(),
+  }),
+).gives<PaymentReference>();
+
+/** Opens the payment of a hold whose `createBooking` was cut off before it could. */
+export const resumePayment = contract("resumePayment", ofBooking).gives<PaymentReference>();
+
+export const cancelBooking = contract("cancelBooking", ofBooking).gives<{
+  status: BookingStatus;
+}>();
+
+/** A code alone gives its public terms. With a slot and guests, it gives the price too. */
+export const validateCoupon = contract(
+  "validateCoupon",
+  z
+    .object({ code: couponCode, slotId: documentId.optional(), guests: guests.optional() })
+    .refine(
+      (input) => !input.slotId === !input.guests,
+      "Send slotId and guests together, or neither.",
+    ),
+).gives<{ terms: CouponTerms } & Partial<Price>>();
