@@ -14,3 +14,8 @@ export function contract<Input extends z.ZodType>(name: string, input: Input) {
     gives: <Result = void, Chunk = never>(): Contract<Input, Result, Chunk> => ({ name, input }),
   };
 }
+
+/** Both SDKs would send an undefined field as null, which an optional field doesn't allow. */
+export function withoutBlanks(message: unknown): unknown {
+  return JSON.parse(JSON.stringify(message ?? null));
+}

@@ -20,6 +20,9 @@ export interface Account {
 export const PERSON_NAME_LIMIT = 60;
 export const CITY_NAME_LIMIT = 120;
 
+/** Apple may withhold the name, and one made from the email would show that email to hosts. */
+export const UNNAMED_TRAVELLER = "Traveller";
+
 export const personName = requiredText(PERSON_NAME_LIMIT, "Tell us your name.");
 
 /** Creates the caller's account document if it is missing. Safe to repeat. */

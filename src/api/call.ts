@@ -1,7 +1,7 @@
 import { getAuth, signOut } from "firebase/auth";
 import { FunctionsError, getFunctions, httpsCallable } from "firebase/functions";
 import type { z } from "zod";
-import type { Contract } from "../../domain/contract";
+import { type Contract, withoutBlanks } from "../../domain/contract";
 
 export async function call<Input extends z.ZodType, Result>(
   contract: Contract<Input, Result>,
@@ -16,9 +16,4 @@ export async function call<Input extends z.ZodType, Result>(
       await signOut(getAuth());
     throw error;
   }
-}
-
-/** The SDK would send an undefined field as null, which an optional field doesn't accept. */
-export function withoutBlanks(input: unknown): unknown {
-  return JSON.parse(JSON.stringify(input));
 }

@@ -1,4 +1,5 @@
 import { type FunctionsErrorCode, HttpsError, onCall } from "firebase-functions/https";
+import { withoutBlanks } from "../../../domain/contract";
 import { Refusal, type RefusalReason } from "../../../domain/refusal";
 import type { Backend } from "./backend";
 import type { Endpoint } from "./endpoint";
@@ -22,7 +23,7 @@ function toCallable(backend: Backend, served: Endpoint) {
   const { timeoutSeconds = 60 } = served.options;
   return onCall({ timeoutSeconds }, async ({ auth, data }, stream) => {
     try {
-      return await served.run(backend, { auth, data, stream });
+      return withoutBlanks(await served.run(backend, { auth, data, stream }));
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       const { reason, message, facts } = error;

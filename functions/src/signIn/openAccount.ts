@@ -2,9 +2,6 @@ import * as contracts from "../../../domain/accounts/account";
 import { users } from "../platform/collections";
 import { endpoint } from "../platform/endpoint";
 
-// Apple may withhold the name, and hosts must not learn a guest's email from a made-up one.
-const UNNAMED = "Traveller";
-
 export const openAccount = endpoint(
   contracts.openAccount,
   {},
@@ -15,7 +12,7 @@ export const openAccount = endpoint(
       transaction.create(account, {
         id: caller.id,
         email: caller.email,
-        displayName: input.displayName ?? UNNAMED,
+        displayName: input.displayName ?? contracts.UNNAMED_TRAVELLER,
         role: "traveller",
         createdAt: now(),
       });
