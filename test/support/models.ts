@@ -76,3 +76,20 @@ export function aBooking(fields = {}) {
     ...fields,
   };
 }
+
+export function aCoupon(fields = {}) {
+  return {
+    code: randomUUID().slice(0, 8).toUpperCase(),
+    kind: "percent",
+    value: 20,
+    minSubtotalMinor: 0,
+    maxUses: 100,
+    usedCount: 0,
+    perUserLimit: 1,
+    validFrom: Date.now() - DAY,
+    validTo: Date.now() + 30 * DAY,
+    timeZone: "Europe/Lisbon",
+    active: true,
+    ...fields,
+  };
+}
