@@ -6,6 +6,8 @@ import { portOf } from "../addresses";
 import type { Ports } from "../ports";
 import { PlainError } from "./lifetime";
 
+const PORT_THAT_BROWSERS_BLOCK = 10_080;
+
 /** Returns the program's path. */
 export function requireProgram(program: string, remedy: string): string {
   const folders = process.env.PATH?.split(path.delimiter) ?? [];
@@ -16,6 +18,9 @@ export function requireProgram(program: string, remedy: string): string {
 
 export async function requireFreePort(server: keyof Ports, host: string): Promise<void> {
   const port = portOf(server);
+  if (port === PORT_THAT_BROWSERS_BLOCK) {
+    throw new PlainError(`Browsers refuse port ${port}. Choose another ODDJAUNT_PORT_SHIFT.`);
+  }
   const probe = createServer().listen(port, host);
   await once(probe, "listening").catch((error: NodeJS.ErrnoException) => {
     if (error.code !== "EADDRINUSE") throw error;

@@ -1,6 +1,5 @@
 import { initializeApp } from "firebase-admin/app";
-import { getAuth } from "firebase-admin/auth";
-import { getFirestore } from "firebase-admin/firestore";
+import { createBackend } from "../../functions/src/platform/backend";
 import { functionUrl, LOOPBACK, pointAdminAtEmulators, portOf, urlOf } from "../addresses";
 import { type Ports, portsShiftedBy, PROJECT_ID } from "../ports";
 import { seed } from "../seed";
@@ -46,14 +45,7 @@ export async function startStack(options: StackOptions): Promise<void> {
     await startEmulators({ ...emulators, functionsDir });
     console.log("Adding the sample data…");
     const app = initializeApp({ projectId: PROJECT_ID });
-    const db = getFirestore(app);
-    db.settings({ ignoreUndefinedProperties: true });
-    const backend = {
-      ...standInProviders(urlOf("standIns")),
-      db,
-      auth: getAuth(app),
-      now: Date.now,
-    };
+    const backend = createBackend(standInProviders(urlOf("standIns")), app);
     await withoutTriggers(() => seed(backend));
   };
   console.log("Building the app, which takes a minute the first time…");

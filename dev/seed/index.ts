@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Account, Role } from "../../domain/accounts/account";
 import type { HostProfile } from "../../domain/accounts/hostProfile";
 import type { Instant } from "../../domain/time";
+import { rebuildFeedIndex } from "../../functions/src/feed/rebuildFeedIndex";
 import type { Backend } from "../../functions/src/platform/backend";
 import * as collections from "../../functions/src/platform/collections";
 import logins from "../accounts.json";
@@ -113,4 +114,5 @@ export async function seed(backend: Backend): Promise<void> {
       byId,
     ),
   ]);
+  await rebuildFeedIndex(backend);
 }

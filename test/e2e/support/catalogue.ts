@@ -1,4 +1,5 @@
 import { withSampleVideo } from "../../../dev/seed/listings";
+import { syncExperience } from "../../../functions/src/feed/syncExperience";
 import { experiences, videos } from "../../../functions/src/platform/collections";
 import { anExperience } from "../../support/models";
 import { createUser, profileOf } from "./users";
@@ -10,5 +11,7 @@ export async function publishExperience(backend, { host, scene = "kayak", ...fie
   const { experience, video } = withSampleVideo(anExperience(fields), profileOf(host), scene);
   await videos(db).doc(video.id).set(video);
   await experiences(db).doc(experience.id).set(experience);
+  // Its trigger would do the same, but only after a while.
+  await syncExperience(backend, experience.id);
   return { ...experience, host };
 }
