@@ -1,10 +1,25 @@
-import { writeFileSync } from "node:fs";
+// Redraws the icons and every clip, or only the clips named: npm run art -w dev -- kayak jazz
+import { writeFile } from "node:fs/promises";
 import path from "node:path";
+import { z } from "zod";
 
+import { SCENE_NAMES } from "../catalogue/types";
+import { writeClip } from "./clip";
 import { drawIcon, ICONS } from "./mark";
+import { SCENES } from "./scenes";
 
 const ASSETS = path.join(__dirname, "../../assets");
+const SAMPLES = path.join(__dirname, "../media/samples");
 
-for (const [file, icon] of Object.entries(ICONS)) {
-  writeFileSync(path.join(ASSETS, file), drawIcon(icon));
+async function main() {
+  const named = z.array(z.enum(SCENE_NAMES)).parse(process.argv.slice(2));
+  for (const [file, icon] of Object.entries(ICONS)) {
+    await writeFile(path.join(ASSETS, file), drawIcon(icon));
+  }
+  for (const name of named.length > 0 ? named : SCENE_NAMES) {
+    await writeClip(SCENES[name], path.join(SAMPLES, name));
+    console.log(`Drew ${name}`);
+  }
 }
+
+void main();
