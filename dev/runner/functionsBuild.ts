@@ -6,12 +6,13 @@ import { portShift } from "../addresses";
 import { onShutdown, PlainError } from "./lifetime";
 import { ROOT } from "./programs";
 
-/** Bundles the dev functions entry into a folder that the emulator can load, and returns it. */
+/** Bundles the dev entry and the sweep into a folder that the emulator can load, and returns it. */
 export async function buildFunctions({ watch }: { watch: boolean }): Promise<string> {
   // Under functions/, it finds that workspace's packages. A deploy leaves dist/ out.
   const folder = path.join(ROOT, "functions/dist", String(portShift()));
   const build = await context({
-    entryPoints: [path.join(ROOT, "dev/functions/index.ts")],
+    absWorkingDir: ROOT,
+    entryPoints: { index: "dev/functions/index.ts", sweep: "functions/src/bookings/sweep.ts" },
     outdir: path.join(folder, "lib"),
     bundle: true,
     platform: "node",

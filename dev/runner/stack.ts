@@ -11,6 +11,7 @@ import { buildFunctions } from "./functionsBuild";
 import { requireFreePort, requireProgram } from "./prerequisites";
 import { scratchFolder } from "./scratchFolder";
 import { serve } from "./serve";
+import { keepSweeping } from "./sweeper";
 
 export interface StackOptions {
   /** "data" is Auth, Firestore and the stand-ins, empty. "all" adds functions, samples and the app. */
@@ -47,6 +48,7 @@ export async function startStack(options: StackOptions): Promise<void> {
     const app = initializeApp({ projectId: PROJECT_ID });
     const backend = createBackend(standInProviders(urlOf("standIns")), app);
     await withoutTriggers(() => seed(backend));
+    void keepSweeping(backend, functionsDir);
   };
   console.log("Building the app, which takes a minute the first time…");
   await Promise.all([startServerSide(), live ? serveLiveApp(host) : serveExportedApp(host)]);

@@ -1,6 +1,8 @@
 import { networkInterfaces } from "node:os";
 import logins from "../accounts.json";
 import { portOf } from "../addresses";
+import { SAMPLE_COUPONS } from "../seed/coupons";
+import { TEST_CARDS } from "../standIns/payments/cards";
 
 function table(title: string, rows: string[][]): string {
   const width = (column: number) => Math.max(...rows.map((row) => row[column]?.length ?? 0));
@@ -23,6 +25,14 @@ export function welcome({ lan }: { lan: boolean }): string {
     table(
       "Test logins",
       logins.map(({ role, email, password }) => [role, email, password]),
+    ),
+    table(
+      "Test cards",
+      TEST_CARDS.map(({ number, summary }) => [number, summary]),
+    ),
+    table(
+      "Sample codes",
+      SAMPLE_COUPONS.map(({ code, summary }) => [code, summary]),
     ),
     "Ctrl-C saves the data and stops everything.",
   ].join("\n\n");

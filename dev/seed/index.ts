@@ -9,6 +9,7 @@ import logins from "../accounts.json";
 import { SAMPLE_CITIES } from "../catalogue";
 import type { SampleCity } from "../catalogue/types";
 import { addMissing } from "./addMissing";
+import { seedCoupons } from "./coupons";
 import { withSampleVideo } from "./listings";
 import { createLogin } from "./logins";
 import { comingSlots } from "./slots";
@@ -113,6 +114,7 @@ export async function seed(backend: Backend): Promise<void> {
       listings.flatMap(({ slots }) => slots),
       byId,
     ),
+    seedCoupons(backend),
   ]);
   await rebuildFeedIndex(backend);
 }

@@ -1,9 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { deleteApp, initializeApp } from "firebase-admin/app";
-import { getAuth } from "firebase-admin/auth";
-import { getFirestore } from "firebase-admin/firestore";
-import type { Providers } from "../../functions/src/platform/backend";
-import { ports } from "./stack";
+import { createBackend, type Providers } from "../../functions/src/platform/backend";
+import { urlOf } from "./stack";
 
 /**
  * A backend on the real emulators, for running handlers in this process. Each gets a project of
@@ -14,19 +12,17 @@ export function openBackend(
   projectId = `demo-${randomUUID().slice(0, 8)}`,
 ) {
   const app = initializeApp({ projectId }, randomUUID());
-  const db = getFirestore(app);
-  db.settings({ ignoreUndefinedProperties: true });
-  let time = Date.now();
-
-  const backend = {
+  const unconnected = {
     payments: null,
     media: null,
     languageModel: null,
     socialTransport: () => Promise.reject(new Error("This test has no social transport.")),
-    photonUrl: `http://127.0.0.1:${ports.standIns}/photon`,
-    ...providers,
-    db,
-    auth: getAuth(app),
+    photonUrl: `${urlOf("standIns")}/photon`,
+  };
+  let time = Date.now();
+
+  const backend = {
+    ...createBackend({ ...unconnected, ...providers }, app),
     now: () => time,
     advance(milliseconds) {
       time += milliseconds;
@@ -41,7 +37,7 @@ export function openBackend(
       });
     },
     async close() {
-      await db.terminate();
+      await backend.db.terminate();
       await deleteApp(app);
     },
   };
