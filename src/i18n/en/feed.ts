@@ -1,1 +1,34 @@
-export const feed = {} as const;
+export const feed = {
+  label: "Videos of experiences",
+  allCategories: "All",
+  changeDestination: "{{destination}}, change city",
+  openDetails: "{{title}}, details",
+  hostAndNext: "{{host}} · next {{when}}",
+  empty: "No adventures here yet. Try another city.",
+  emptyCategory: "Nothing under {{category}} here yet",
+  searched: "We looked {{radiusKm}} km in every direction.",
+  showAll: "Show all categories",
+  chooseCity: "Choose a city",
+  end: {
+    title: "That's everything nearby",
+    detail_one: "You've seen the one adventure within {{radiusKm}} km.",
+    detail_other: "You've seen all {{count}} adventures within {{radiusKm}} km.",
+    restart: "Back to the top",
+  },
+  picker: {
+    title: "Where to?",
+    field: "City",
+    placeholder: "Lisbon, Tokyo, Mexico City…",
+    home: "Your home city",
+    nearMe: "Use this phone's location",
+  },
+  video: {
+    play: "Play video",
+    pause: "Pause video",
+    mute: "Mute",
+    unmute: "Unmute",
+    reconnect: "Reconnect to watch this one",
+    failed: "This video won't play",
+    unavailable: "Video is unavailable",
+  },
+} as const;
