@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { shallowEqual } from "react-redux";
 import type { Experience } from "../../../domain/catalogue/experience";
 import { distanceKm } from "../../../domain/distance";
 import { HeartButton } from "../../components/experience/HeartButton";
@@ -22,7 +23,10 @@ interface FeedItemProps {
   playback: Playback;
 }
 
-export const FeedItem = memo(function FeedItem({ experience, presence, playback }: FeedItemProps) {
+// Without a comparison of its own, React 19.2 leaves a memoised component's effect events stale.
+export const FeedItem = memo(Item, shallowEqual);
+
+function Item({ experience, presence, playback }: FeedItemProps) {
   const { t } = useTranslation();
   const destination = useDestination();
   const actions = useExperienceActions(experience);
@@ -67,4 +71,4 @@ export const FeedItem = memo(function FeedItem({ experience, presence, playback 
       </Layer>
     </View>
   );
-});
+}
