@@ -1,12 +1,17 @@
-import type { Campaign } from "../../domain/coupons/coupon";
+import type { z } from "zod";
+import { newCoupon } from "../../domain/couponConsole/inputs";
 import { shiftDay, wallClock } from "../../domain/time";
+import { newCampaign } from "../../functions/src/coupons/newCampaign";
+import { campaigns } from "../../functions/src/coupons/records";
 import type { Backend } from "../../functions/src/platform/backend";
-import { collectionOf } from "../../functions/src/platform/collections";
-import { wholeDays } from "../../functions/src/platform/zonedTime";
+import { users } from "../../functions/src/platform/collections";
 import { addMissing } from "./addMissing";
 
-type SampleCoupon = Pick<Campaign, "code" | "kind" | "value"> &
-  Partial<Campaign> & { summary: string; lastsDays?: number };
+interface SampleCoupon extends Partial<z.input<typeof newCoupon>> {
+  code: string;
+  summary: string;
+  lastsDays?: number;
+}
 
 export const SAMPLE_COUPONS: SampleCoupon[] = [
   { code: "JAUNT20", summary: "20% off anything", kind: "percent", value: 20, perUserLimit: 10 },
@@ -19,6 +24,7 @@ export const SAMPLE_COUPONS: SampleCoupon[] = [
     minSubtotalMinor: 3000,
     maxDiscountMinor: 1500,
     categories: ["nocturism"],
+    note: "After-dark season",
   },
   { code: "TOKYO1000", summary: "¥1,000 off", kind: "fixed", value: 1000, currency: "JPY" },
   {
@@ -34,15 +40,11 @@ export const SAMPLE_COUPONS: SampleCoupon[] = [
 export async function seedCoupons({ db, now }: Backend): Promise<void> {
   const timeZone = "Europe/Lisbon";
   const today = wallClock(now(), timeZone).day;
-  const campaigns = SAMPLE_COUPONS.map(({ summary, lastsDays = 365, ...terms }): Campaign => ({
-    active: true,
-    maxUses: 200,
-    usedCount: 0,
-    perUserLimit: 1,
-    minSubtotalMinor: 0,
-    timeZone,
-    ...wholeDays(shiftDay(today, -7), shiftDay(today, lastsDays), timeZone),
-    ...terms,
-  }));
-  await addMissing(collectionOf<Campaign>(db, "coupons"), campaigns, ({ code }) => code);
+  const [curator] = (await users(db).where("role", "==", "curator").limit(1).get()).docs;
+  const samples = SAMPLE_COUPONS.map(({ lastsDays = 365, ...terms }) => {
+    const days = { firstDay: shiftDay(today, -7), lastDay: shiftDay(today, lastsDays), timeZone };
+    const plan = newCoupon.parse({ maxUses: 200, perUserLimit: 1, ...days, ...terms });
+    return newCampaign(plan, curator?.id ?? "", now());
+  });
+  await addMissing(campaigns(db), samples, ({ code }) => code);
 }

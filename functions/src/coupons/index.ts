@@ -1,6 +1,23 @@
 import type { Backend } from "../platform/backend";
 import { callables } from "../platform/callables";
+import { listBatchCodes } from "./batchCodes";
+import { editCoupon, setCouponActive } from "./change";
+import { createCoupon, createCouponBatch, issueBatchCodes } from "./create";
+import { exportCouponCsv } from "./exportCsv";
+import { listCoupons } from "./list";
+import { listCouponUses, readCouponReport } from "./report";
 
 export function couponFunctions(backend: Backend) {
-  return callables(backend, []);
+  return callables(backend, [
+    createCoupon,
+    createCouponBatch,
+    issueBatchCodes,
+    setCouponActive,
+    editCoupon,
+    listCoupons,
+    readCouponReport,
+    listCouponUses,
+    listBatchCodes,
+    exportCouponCsv,
+  ]);
 }
