@@ -1,9 +1,9 @@
 const path = require("node:path");
-const { platformSelect } = require("nativewind/theme");
 const { palette } = require("./src/theme/colors");
 
 // A browser needs to be told what to fall back on for scripts that the font lacks; a phone knows.
-const family = (name) => platformSelect({ web: `${name}, system-ui, sans-serif`, default: name });
+const family = (name) =>
+  process.env.NATIVEWIND_OS === "web" ? [name, "system-ui", "sans-serif"] : name;
 
 /** @type {import("tailwindcss").Config} */
 module.exports = {

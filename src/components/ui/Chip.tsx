@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from "react";
-import { Pressable, ScrollView } from "react-native";
+import { Children, type PropsWithChildren, useRef, useState } from "react";
+import { type LayoutChangeEvent, Pressable, ScrollView, View } from "react-native";
 import type { IconName } from "../../types/icon";
 import { Icon } from "./Icon";
 import { selectedState } from "./selectedState";
@@ -12,7 +12,7 @@ const LOOKS = {
   },
   glass: {
     on: { ground: "border-card bg-card", color: "ink" },
-    off: { ground: "border-card/20 bg-night/50", color: "card" },
+    off: { ground: "border-transparent bg-card/20", color: "card" },
   },
 } as const;
 
@@ -48,17 +48,33 @@ export function Chip({ label, onPress, isSelected, icon, variant = "light", disa
   );
 }
 
+interface ChipRowProps extends PropsWithChildren {
+  /** The index of a chip that must be in view from the start. */
+  startAt?: number;
+}
+
+/** Leaves the end of the chip before in view, to show that the row scrolls. */
+const LEAD_IN = 140;
+
 /** One line of chips that scrolls sideways, out to the edges of a screen padded by 16. */
-export function ChipRow({ children }: PropsWithChildren) {
+export function ChipRow({ startAt, children }: ChipRowProps) {
+  const row = useRef<ScrollView>(null);
+  const [firstShown] = useState(startAt);
+  const reveal = ({ nativeEvent }: LayoutChangeEvent) =>
+    row.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - LEAD_IN), animated: false });
+
   return (
     <ScrollView
+      ref={row}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4 shrink-0 grow-0"
       contentContainerClassName="gap-2 px-4"
     >
-      {children}
+      {Children.map(children, (chip, index) =>
+        index === firstShown ? <View onLayout={reveal}>{chip}</View> : chip,
+      )}
     </ScrollView>
   );
 }
