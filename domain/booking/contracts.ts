@@ -36,7 +36,11 @@ export const createBooking = contract(
 /** Opens the payment of a hold whose `createBooking` was cut off before it could. */
 export const resumePayment = contract("resumePayment", ofBooking).gives<PaymentReference>();
 
-export const cancelBooking = contract("cancelBooking", ofBooking).gives<{
+/** With `onlyIfHeld`, a booking whose payment has just arrived is kept rather than refunded. */
+export const cancelBooking = contract(
+  "cancelBooking",
+  ofBooking.extend({ onlyIfHeld: z.boolean().optional() }),
+).gives<{
   status: BookingStatus;
 }>();
 

@@ -40,7 +40,7 @@ export function toFailure(error: unknown): Failure {
   return { reason: "unexpected", message: i18n.t("common.unexpected"), facts: {} };
 }
 
-function asRefusal(error: unknown): Refusal | undefined {
+export function asRefusal(error: unknown): Refusal | undefined {
   if (error instanceof Refusal) return error;
   if (error instanceof FunctionsError && error.details) {
     const { reason, ...facts } = error.details as RefusalFacts & { reason: RefusalReason };

@@ -7,7 +7,7 @@ import { readPosition } from "../device/location";
 import { watchNetwork } from "../device/network";
 import { useAppDispatch, useAppSelector } from "../store";
 import { clockMeasured, networkChanged } from "../store/connection";
-import { offerArrived } from "../store/offer";
+import { offerArrived } from "../store/checkout";
 import { positionRead } from "../store/preferences";
 import { signedIn, signInLost } from "../store/session";
 import { useIsForeground } from "./useIsForeground";

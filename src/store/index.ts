@@ -11,7 +11,7 @@ const STORED_VERSION = 1;
 const PERSISTED: (keyof AppState)[] = [
   "session",
   "preferences",
-  "offer",
+  "checkout",
   "feed",
   "outbox",
   "recent",

@@ -1,7 +1,7 @@
 import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
 import { connectionSlice } from "./connection";
 import { feedSlice } from "./feed";
-import { offerSlice } from "./offer";
+import { checkoutSlice } from "./checkout";
 import { outboxSlice } from "./outbox";
 import { preferencesSlice } from "./preferences";
 import { requests } from "./requests";
@@ -12,7 +12,7 @@ const slices = combineSlices(
   sessionSlice,
   connectionSlice,
   preferencesSlice,
-  offerSlice,
+  checkoutSlice,
   feedSlice,
   outboxSlice,
   requests,

@@ -23,7 +23,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Experience: { experienceId: string };
   Booking: { experienceId: string; slotId?: string };
-  Ticket: { bookingId: string };
+  /** `step: "pay"` opens the payment sheet on arrival. */
+  Ticket: { bookingId: string; step?: "pay" };
 } & CouponRoutes &
   HostRoutes &
   MoodRoutes &

@@ -1,6 +1,6 @@
 import type { Booking } from "../../../domain/booking/booking";
 import * as contracts from "../../../domain/booking/contracts";
-import { bookingIn, cancel } from "../../../domain/booking/transitions";
+import { bookingIn, cancel, release } from "../../../domain/booking/transitions";
 import { Refusal } from "../../../domain/refusal";
 import type { Backend } from "../platform/backend";
 import { bookings } from "../platform/collections";
@@ -13,7 +13,10 @@ export const cancelBooking = endpoint(
   {},
   async (backend, { caller, input }) => {
     const booking = await ownBooking(backend, caller.id, input.bookingId);
-    const { status } = bookingIn(await commitTransition(backend, booking, cancel), booking.id);
+    const { status } = bookingIn(
+      await commitTransition(backend, booking, input.onlyIfHeld ? release : cancel),
+      booking.id,
+    );
     return { status };
   },
 );

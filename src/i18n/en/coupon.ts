@@ -3,12 +3,10 @@ export const coupon = {
   code: "Coupon code",
   apply: "Apply",
   remove: "Remove coupon",
-  checking: "Checking…",
   saving: "{{discount}} · you save {{amount}}",
   resumeHold: "Resume that booking",
   releaseHold: "Release it",
   offer: "{{discount}} with {{code}}",
-  offerRefused: "{{code}}: {{problem}}",
   dismissOffer: "Dismiss coupon",
   terms: {
     percentOff: "{{percent}}% off",
