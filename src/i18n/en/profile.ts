@@ -1,1 +1,72 @@
-export const profile = {} as const;
+export const profile = {
+  settings: "Settings",
+  changeName: "Change your name",
+  hosting: {
+    pitch: "Know the odd side of town?",
+    pitchDetail: "Film it, list it, and take travellers along.",
+    become: "Become a host",
+    question: "Start hosting?",
+    terms:
+      "You get a studio and a host profile that travellers can see. A curator checks each listing before it goes live, and you can still book as before.",
+    confirm: "Start hosting",
+    title: "Hosting",
+    studioDetail: "Listings, dates and guests",
+    profileDetail: "How travellers see you",
+  },
+  curating: {
+    title: "Curator console",
+    queueDetail: "Approve or reject listings",
+    coupons: "Coupons",
+    couponsDetail: "Create codes and see their results",
+  },
+  host: {
+    title: "Host profile",
+    gone: "This host has left",
+    goneDetail: "Their profile and listings are no longer on Oddjaunt.",
+    videos: "Adventures",
+    noVideos: "No adventures are live right now.",
+    noBio: "Add a bio and a picture, so that travellers know who they'll meet.",
+    message: "Message host",
+    askAbout: "What's it about?",
+    edit: "Edit profile",
+    name: "Host name",
+    nameHint: "Yours or your collective's. It shows on every listing.",
+    bio: "Bio",
+    choosePicture: "Choose a picture",
+    removePicture: "Remove picture",
+    pictureDenied: "Allow access to upload a picture",
+    pictureUnreadable: "That picture can't be read. Choose another.",
+    pictureFailed: "The picture didn't upload. Check your connection and save again.",
+    saved: "Profile saved",
+  },
+  deletion: {
+    title: "Delete account",
+    effects: {
+      data: "Your data is removed",
+      dataDetail:
+        "Your sign-in, profile, wishlist, itineraries, imports, Bored AI history and conversations.",
+      upcoming: "Upcoming bookings are given up",
+      upcomingDetail:
+        "Those that you could still cancel are refunded in full. Those past their cancellation deadline are not, and you lose their tickets.",
+      listings: "Your listings and videos are removed",
+      listingsDetail: "Every future date is called off, and its guests are refunded in full.",
+      records: "Payment records stay",
+      recordsDetail: "We keep them for accounting, with nothing that identifies you.",
+    },
+    revokeApple:
+      "Apple will still list Oddjaunt. To remove it, open your Apple Account in Settings or at account.apple.com, then Sign in with Apple.",
+    passwordHint: "To confirm that it's you.",
+    proveWith: {
+      apple: "Apple will ask you to confirm that it's you.",
+      google: "Google will ask you to confirm that it's you.",
+    },
+    wrongPassword: "That isn't your password.",
+    otherAccount: "That isn't the account that you signed in with.",
+    submit: "Delete my account",
+    question: "Delete your account?",
+    forGood: "This can't be undone.",
+    confirm: "Delete for good",
+    keep: "Keep my account",
+    done: "Your account has been deleted.",
+  },
+} as const;
