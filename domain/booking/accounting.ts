@@ -1,4 +1,5 @@
 import type { Campaign, CampaignTotals } from "../coupons/coupon";
+import { isUsedUp } from "../coupons/state";
 import { type Instant, wallClock } from "../time";
 import type { Booking, BookingStatus } from "./booking";
 import { type Books, findCode } from "./books";
@@ -87,6 +88,7 @@ function countSale(books: Books, booking: Booking, sign: Sign): void {
   totals.uses += sign;
   totals.salesMinor += sign * booking.totalMinor;
   totals.discountsMinor += sign * booking.discountMinor;
+  campaign.isUsedUp = isUsedUp(campaign);
 }
 
 function countRefund(books: Books, booking: Booking): void {

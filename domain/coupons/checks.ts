@@ -5,6 +5,7 @@ import type { Experience } from "../catalogue/experience";
 import { Refusal, type RefusalFacts, type RefusalReason } from "../refusal";
 import type { Instant } from "../time";
 import type { Campaign, CouponTerms, Redeemable } from "./coupon";
+import { spentMinor } from "./state";
 
 export interface Purchase {
   experience: Pick<Experience, "id" | "category" | "priceMinor" | "currency">;
@@ -21,9 +22,11 @@ export function usesLeft({ maxUses, usedCount, holds }: Redeemable, now: Instant
 }
 
 /** Discounts given or on hold. Only a campaign with a currency has a budget to set this against. */
-export function committedMinor({ currency = "", totals, holds }: Campaign, now: Instant): number {
-  const given = totals?.[currency]?.discountsMinor ?? 0;
-  return liveHolds(holds, now).reduce((sum, hold) => sum + hold.discountMinor, given);
+export function committedMinor(campaign: Campaign, now: Instant): number {
+  return liveHolds(campaign.holds, now).reduce(
+    (sum, hold) => sum + hold.discountMinor,
+    spentMinor(campaign),
+  );
 }
 
 /**

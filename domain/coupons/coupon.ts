@@ -44,6 +44,8 @@ export interface Redeemable {
 /** coupons/{code}: a public code, or the shared terms and counters of a batch. */
 export interface Campaign extends CouponTerms, Redeemable {
   budgetMinor?: number;
+  /** Stored for the console's filter, since a query can't compare two fields. */
+  isUsedUp?: boolean;
   totals?: Record<string, CampaignTotals>;
   /** Uses by the day they were paid, in `timeZone`. */
   usesByDay?: Record<Day, number>;
