@@ -37,7 +37,7 @@ export interface PlannedDay {
 /** The room between neighbours, which lets a move write only the item that moves. */
 const SPACING = 2 ** 20;
 
-export function datesOf({ startDate, days }: ItineraryOutline): Day[] {
+export function datesOf({ startDate, days }: Pick<ItineraryOutline, "startDate" | "days">): Day[] {
   return Array.from({ length: days }, (_, index) => shiftDay(startDate, index));
 }
 
