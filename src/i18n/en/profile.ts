@@ -1,6 +1,12 @@
 export const profile = {
   settings: "Settings",
   changeName: "Change your name",
+  only: {
+    host: "This is for hosts",
+    hostDetail: "A traveller can become one from their profile.",
+    curator: "This is for curators",
+    curatorDetail: "Sign in with a staff account to open it.",
+  },
   hosting: {
     pitch: "Know the odd side of town?",
     pitchDetail: "Film it, list it, and take travellers along.",

@@ -2,7 +2,6 @@ export const review = {
   queue: "Review queue",
   empty: "Nothing to review",
   emptyDetail: "Listings appear here as soon as hosts submit them.",
-  curatorsOnly: "This is for curators",
   isNew: "New",
   isChanged: "Approved before",
   isResubmitted: "Resubmitted",
