@@ -1,4 +1,5 @@
 import { type Ports, portsShiftedBy, PROJECT_ID } from "./ports";
+import { PlainError } from "./runner/lifetime";
 
 export const LOOPBACK = "127.0.0.1";
 
@@ -9,7 +10,7 @@ const MAX_SHIFT = 50_000;
 export function portShift(): number {
   const shift = Number(process.env.ODDJAUNT_PORT_SHIFT ?? 0);
   if (Number.isInteger(shift) && shift >= 0 && shift <= MAX_SHIFT) return shift;
-  throw new Error(`ODDJAUNT_PORT_SHIFT must be a whole number from 0 to ${MAX_SHIFT}.`);
+  throw new PlainError(`ODDJAUNT_PORT_SHIFT must be a whole number from 0 to ${MAX_SHIFT}.`);
 }
 
 export const portOf = (server: keyof Ports) => portsShiftedBy(portShift())[server];

@@ -15,6 +15,12 @@ const env = {
   EXPO_UNSTABLE_HEADLESS: "1",
 };
 
+/** Progress bars, and what React Native logs on every page load. */
+const ROUTINE_LINES = [
+  /Logs for your project|[░▓]/,
+  /React DevTools|Running application|"rootTag"|Development-level warnings|Performance optimi/,
+];
+
 /** Starts Expo's dev server, and waits until it has built the web bundle. */
 export async function serveLiveApp(host: string): Promise<void> {
   const reach = host === LOOPBACK ? "--localhost" : "--lan";
@@ -22,7 +28,7 @@ export async function serveLiveApp(host: string): Promise<void> {
     cwd: DEV_PROJECT,
     env,
     readyLine: /Waiting on/,
-    noise: [/Logs for your project/, /[░▓]/],
+    noise: ROUTINE_LINES,
   });
 
   const metro = httpClient({ baseURL: urlOf("app"), proxy: false, responseType: "text" });
