@@ -6,7 +6,6 @@ import { z } from "zod";
 import { SCENE_NAMES } from "../catalogue/types";
 import { writeClip } from "./clip";
 import { drawIcon, ICONS } from "./mark";
-import { SCENES } from "./scenes";
 
 const ASSETS = path.join(__dirname, "../../assets");
 const SAMPLES = path.join(__dirname, "../media/samples");
@@ -17,7 +16,7 @@ async function main() {
     await writeFile(path.join(ASSETS, file), drawIcon(icon));
   }
   for (const name of named.length > 0 ? named : SCENE_NAMES) {
-    await writeClip(SCENES[name], path.join(SAMPLES, name));
+    await writeClip(name, SAMPLES);
     console.log(`Drew ${name}`);
   }
 }

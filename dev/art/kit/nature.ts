@@ -32,7 +32,7 @@ export function hills(b: Brush, y: number, rise: number, colours: string[]) {
 export function birds(b: Brush, [left, top, width, height]: Box, colour: string) {
   scatter(5, 5, (between, i) => {
     const x = left + (i * width) / 4 + 14 * b.wave(1, i / 7);
-    const y = top + between(0, height) + 7 * b.wave(2, i / 3);
+    const y = top + height * ((i * 0.62) % 1) + 7 * b.wave(2, i / 3);
     const tip = -4 + 9 * b.wave(7, i * 0.3);
     b.group({ x, y, scale: between(0.6, 1.1) }, () => {
       b.fill(`M-24 ${tip} Q-10 -13 0 -2 Q10 -13 24 ${tip} Q10 -6 0 5 Q-10 -6 -24 ${tip}Z`, colour);

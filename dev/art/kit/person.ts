@@ -24,12 +24,12 @@ export interface Pose {
 }
 
 export const STANDING: Pair = [
-  [-20, 141],
-  [22, 141],
+  [-20, 144],
+  [22, 144],
 ];
 export const AT_EASE: Pair = [
-  [-38, 4],
-  [38, 4],
+  [-40, 9],
+  [40, 9],
 ];
 
 export const mirrored = ([x, y]: Point): Pair => [
@@ -137,11 +137,18 @@ export function person(b: Brush, look: Look, pose: Pose) {
   };
   const leg = (foot: Point, side: number) => {
     const hip: Point = [side * (sideOn ? 4 : 11), 2];
-    const knee = joint(hip, foot, LEG_BONE, sideOn ? -0.6 : -TURN / 4 + side * 1.4);
+    // Seen from behind, a knee bends away from the eye and the leg just looks shorter.
+    const knee = joint(
+      hip,
+      foot,
+      view === "back" ? 0 : LEG_BONE,
+      sideOn ? -0.6 : -TURN / 4 + side * 1.4,
+    );
     taper(b, hip, knee, [18, 13.5], shade(look.trousers, side));
     taper(b, knee, foot, [13.5, 9], shade(look.trousers, side));
     b.group({ x: foot[0], y: foot[1], flip: !sideOn && side < 0 }, () => {
-      b.fill("M-11 0 H8 Q26 5 26 14 H-12Z", shade(look.top, side));
+      const toe = view === "back" ? 13 : 26;
+      b.fill(`M-11 0 H8 Q${toe} 5 ${toe} 14 H-12Z`, shade(look.top, side));
     });
   };
 

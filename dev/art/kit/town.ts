@@ -47,7 +47,7 @@ export function audience(b: Brush, y: number, scale: number, colour: string) {
     const look = silhouette(cycle(Object.values(CAST), i + y), colour);
     b.group({ x: (i * 125 + between(-5, 35)) * scale, y: y + between(0, 20), scale }, () => {
       person(b, look, { view: "back", hands: AT_EASE, nod: 0.1 * b.wave(2, i * 0.3) });
-      b.rect(-52, -40, 104, 150, colour, 16);
+      b.rect(-52, -70, 104, HEIGHT - y, colour, 24);
     });
   });
 }

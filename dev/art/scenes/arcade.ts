@@ -67,18 +67,22 @@ export const arcade: Scene = (b) => {
   }
   cabinet(b, { x: 360, y: 810, scale: 1.32 }, "#FF3DA6");
   b.group({ x: 232, y: 682, scale: 1.12 }, () => {
-    person(b, CAST.ada, {
-      view: "side",
-      lean: 0.12 + 0.06 * b.wave(6),
-      hands: [
-        [68 + 5 * b.wave(12), -86],
-        [104, -70 + 6 * b.wave(18)],
-      ],
-      feet: [
-        [-36, 138],
-        [30, 138],
-      ],
-    });
+    person(
+      b,
+      { ...CAST.fin, top: "#FFC845" },
+      {
+        view: "side",
+        lean: 0.12 + 0.06 * b.wave(6),
+        hands: [
+          [68 + 5 * b.wave(12), -86],
+          [104, -70 + 6 * b.wave(18)],
+        ],
+        feet: [
+          [-36, 138],
+          [30, 138],
+        ],
+      },
+    );
   });
   b.group({ x: 520, y: 690 - 9 * b.wave(6), scale: 1.02 }, () => {
     person(b, CAST.bea, {

@@ -12,7 +12,7 @@ const SEPIA = "#3A3050";
 /** The film on the sheet: a rocket circles a moon who keeps an eye on it. */
 function film(b: Brush) {
   const orbit = TURN * b.phase(1, 0.56);
-  b.band(320, 660, ["#56608E", "#A8B0C8"]);
+  b.band(320, 660, ["#1E2460", "#6A6AB0"]);
   starfield(b, 170, 660);
   sun(b, 360, 476, 84);
   for (const x of [332, 388]) {
@@ -36,7 +36,7 @@ function film(b: Brush) {
 }
 
 function projector(b: Brush) {
-  b.stroke("M0 20 L-30 130 M0 20 L30 130", "#0F0A28", 7);
+  b.stroke("M0 20 L-56 118 M0 20 L8 131", "#0F0A28", 7);
   b.rect(-42, -26, 84, 52, "#2E7A86", 9);
   b.rect(38, -18, 26, 24, "#E0A63C", 4);
   for (const x of [-32, 30]) {
@@ -63,7 +63,7 @@ export const cinema: Scene = (b) => {
   b.stroke(SHEET, "#FFF6EC", 12);
   b.clip(SHEET, () => film(b));
   festoon(b, 200, 220);
-  b.beam({ x: 178, y: 740, rotate: -2.35, alpha: 0.5 }, 400, 190, WHITE_HOT);
+  b.beam({ x: 178, y: 740, rotate: -2.35, alpha: 0.4 }, 400, 190, WHITE_HOT);
   b.group({ x: 122, y: 764, rotate: -0.2, scale: 0.9 }, () => projector(b));
   b.fill("M270 820 H540 L580 880 H230Z", "#B8384E");
   [CAST.bea, CAST.cal].forEach((look, i) => {

@@ -87,5 +87,5 @@ export const cycling: Scene = (b) => {
   });
   passing(b, 240, 6, () => b.rect(0, 900, 110, 9, fade("#FCE9C8", 0.35), 4));
   cyclist(b, { x: 500, y: 650, scale: 0.74 }, CAST.fin, "#FFC845");
-  cyclist(b, { x: 200, y: 630, scale: 1.14 }, CAST.ada, "#22D0BC");
+  cyclist(b, { x: 200, y: 630, scale: 1.14 }, { ...CAST.ada, top: "#FCF0DC" }, "#22D0BC");
 };

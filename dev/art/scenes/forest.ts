@@ -77,9 +77,9 @@ export const forest: Scene = (b) => {
   b.band(960, HEIGHT, ["#0F0A2800", "#0F0A28"]);
   repeat(4, (i) =>
     b.beam(
-      { x: 600, y: 130, rotate: 0.12 + i * 0.2, alpha: 0.3 + 0.1 * b.wave(1, i / 3) },
-      820,
-      46,
+      { x: 660, y: -20, rotate: 0.16 + i * 0.17, alpha: 0.3 + 0.1 * b.wave(1, i / 3) },
+      980,
+      50,
       WHITE_HOT,
     ),
   );
@@ -133,5 +133,18 @@ export const forest: Scene = (b) => {
     ),
   );
   for (const x of [10, 710]) fern(b, { x, y: 1040, scale: 1.35 }, "#0E3034");
+  scatter(19, 10, (between, i) => {
+    const fallen = b.phase(1, i / 10);
+    const swing = b.wave(2, between(0, 1));
+    const place = {
+      x: between(60, 660) + 34 * swing,
+      y: 200 + 560 * fallen,
+      rotate: -0.8 * swing,
+      alpha: Math.min(1, 3 * Math.sin(Math.PI * fallen)),
+    };
+    b.group(place, () =>
+      b.fill("M-16 0 Q0 -15 16 0 Q0 15 -16 0Z", cycle(["#E8922E", "#D9603A"], i)),
+    );
+  });
   motes(b, [60, 340, 600, 440], 24, "#FFF7B0");
 };

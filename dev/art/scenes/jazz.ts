@@ -1,7 +1,7 @@
 import { arch, type Brush, fade, polar, type Scene, TURN, WIDTH } from "../kit/brush";
 import { CAST } from "../kit/cast";
 import { LAMPLIGHT, WHITE_HOT } from "../kit/lights";
-import { person, STANDING } from "../kit/person";
+import { mirrored, person, STANDING } from "../kit/person";
 import { audience, bricks, floor, shadow } from "../kit/town";
 import { repeat } from "../kit/variety";
 
@@ -63,7 +63,7 @@ function drummer(b: Brush) {
     [-46, -44 + 12 * b.wave(12)],
     [46, -44 - 12 * b.wave(12)],
   ] as const;
-  person(b, CAST.cal, { view: "front", nod: 0.1 * b.wave(6), hands });
+  person(b, CAST.cal, { view: "front", nod: 0.1 * b.wave(6), hands, feet: mirrored([62, 116]) });
   for (const [x, y] of hands) b.stroke(`M${x} ${y} l${-x * 0.7} ${(y + 36) * 1.6}`, "#FCE9C8", 4);
   b.stroke("M88 -70 V130", "#C9BDD5", 4);
   b.group({ x: 88, y: -72, rotate: 0.1 * b.wave(6) }, () => b.ellipse(0, 0, 44, 6, BRASS));
@@ -94,10 +94,15 @@ export const jazz: Scene = (b) => {
   floor(b, 790, ["#8A4A34", "#2A1228", "#0F0A28"]);
   b.ellipse(360, 826, 270, 30, fade(LAMPLIGHT, 0.3));
   for (const side of [-1, 1])
-    b.beam({ x: 360 + side * 220, y: 120, rotate: side * 0.27, alpha: 0.5 }, 800, 190, "#FFD79A");
+    b.beam(
+      { x: 360 + side * 256, y: -10, rotate: side * 0.27 + 0.06 * b.wave(1), alpha: 0.5 },
+      930,
+      190,
+      "#FFD79A",
+    );
   b.glow(350, 560, 300, LAMPLIGHT, 0.5);
   b.group({ x: 545, y: 680, scale: 0.92 }, () => drummer(b));
-  b.group({ x: 130, y: 656, scale: 1.02 }, () => bassist(b));
+  b.group({ x: 142, y: 656, scale: 1.02 }, () => bassist(b));
   shadow(b, 335, 840, 80);
   b.group({ x: 325, y: 640, scale: 1.28 }, () => saxophonist(b));
   repeat(5, (i) => {

@@ -40,7 +40,7 @@ function bridge(b: Brush) {
 
 function paddler(b: Brush, place: Placement, look: Look, hull: string) {
   const offset = (place.x ?? 0) / 900;
-  const angle = -0.75 + 0.42 * b.wave(2, offset);
+  const angle = -0.98 + 0.28 * b.wave(2, offset + 0.1);
   const grip: Point = [48 + 12 * b.wave(2, offset + 0.25), -58];
   const paddle = () =>
     b.group({ x: grip[0], y: grip[1], rotate: angle }, () => {
@@ -50,9 +50,9 @@ function paddler(b: Brush, place: Placement, look: Look, hull: string) {
   b.group(place, () => {
     b.ellipse(10, 36, 195, 20, fade("#0F0A28", 0.4));
     ripples(b, 0, 32, 290, "#D9A8F0");
-    shimmer(b, [125, 40, 70, 130], 14, LAMPLIGHT);
+    shimmer(b, [135, 44, 70, 130], 14, LAMPLIGHT);
     b.group({ y: 4 * b.wave(2, offset), rotate: 0.018 * b.wave(2, offset + 0.3) }, () => {
-      b.stroke("M178 -12 V-118 Q176 -140 152 -134", "#2A1838", 4);
+      b.stroke("M200 -16 V-98 Q198 -120 170 -114", "#2A1838", 4);
       person(b, look, {
         view: "side",
         lean: 0.08 + 0.08 * b.wave(2, offset + 0.25),
@@ -63,10 +63,10 @@ function paddler(b: Brush, place: Placement, look: Look, hull: string) {
             b.gradient(-10, 40, [hull, mix(hull, STEEL, 0.55)]),
           );
           b.stroke("M-195 -22 Q0 4 215 -26", mix(hull, WHITE_HOT, 0.55), 5);
-          paddle();
+          b.clip("M-200 -300 H300 V46 H-200Z", paddle);
         },
       });
-      paperLantern(b, { x: 152, y: -134, scale: 0.8 }, "#FFB23E");
+      paperLantern(b, { x: 168, y: -114, scale: 0.8 }, "#FFB23E");
     });
   });
 }
@@ -85,5 +85,5 @@ export const kayak: Scene = (b) => {
   bridge(b);
   paddler(b, { x: 130, y: 684, scale: 0.36 }, CAST.fin, "#22B5A5");
   paddler(b, { x: 580, y: 668, scale: 0.26 }, CAST.emi, "#FFC845");
-  paddler(b, { x: 300, y: 800, scale: 1.12 }, { ...CAST.bea, top: "#FFC845" }, "#FF7350");
+  paddler(b, { x: 305, y: 780, scale: 1.1 }, { ...CAST.bea, top: "#FFC845" }, "#FF7350");
 };

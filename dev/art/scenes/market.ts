@@ -99,8 +99,8 @@ export const market: Scene = (b) => {
         view: "front",
         nod: 0.08 * b.wave(2),
         hands: [
-          [-36, 0],
-          [70 + 12 * b.wave(4), -122],
+          [-64 + 14 * b.wave(4), -134],
+          [38, 6],
         ],
       },
     );

@@ -93,16 +93,16 @@ export const mural: Scene = (b) => {
   painter(
     b,
     { x: 592, y: 544, scale: 0.92, flip: true },
-    { ...CAST.fin, top: "#FCF0DC" },
+    { ...CAST.fin, top: "#E8334F" },
     "#22E0C8",
   );
   painter(
     b,
     { x: 140, y: 672, scale: 1.12 },
-    { ...CAST.ada, top: "#FCF0DC", trousers: "#1F1848" },
+    { ...CAST.ada, top: "#22B5A5", trousers: "#1F1848" },
     "#FF3D8C",
   );
   PAINTS.forEach((paint, i) =>
-    b.group({ x: 290 + i * 36, y: 842 + (i % 2) * 10 }, () => sprayCan(b, paint)),
+    b.group({ x: 290 + i * 36, y: 858 + (i % 2) * 10 }, () => sprayCan(b, paint)),
   );
 };

@@ -47,7 +47,10 @@ function studio(b: Brush) {
     b.stroke(`M352 ${y + 5} H700 M390 ${y + 5} v22 M650 ${y + 5} v22`, WOOD, 11);
   }
   floor(b, 790, ["#B8643E", "#5A2C38", "#1A0F2C"]);
-  b.beam({ x: 60, y: 230, rotate: -0.62, alpha: 0.55 }, 820, 260, WHITE_HOT);
+  b.fill(
+    "M226 256 L760 800 L400 920 L66 508Z",
+    b.gradient(260, 900, [fade(WHITE_HOT, 0.5), fade(WHITE_HOT, 0)]),
+  );
   pottedPlant(b, { x: 640, y: 806, scale: 0.95 }, "#2E7A5A", "#27509A");
 }
 
@@ -74,16 +77,16 @@ export const pottery: Scene = (b) => {
   studio(b);
   shadow(b, 340, 842, 230);
   const clay = {
-    height: 108 + 14 * b.wave(1),
+    height: 108 + 18 * b.wave(1),
     belly: 38 - 3 * b.wave(1),
     curve: 0.27 + 0.12 * b.wave(1, 0.25),
   };
-  const up = 0.55 + 0.2 * b.wave(1);
+  const up = 0.55 + 0.2 * b.wave(2);
   b.group({ x: 225, y: 700, scale: 1.5 }, () => {
     b.stroke("M-34 24 H26 M-24 26 L-34 90 M16 26 L24 90", WOOD, 11);
     person(
       b,
-      { ...CAST.ada, top: "#FCF0DC", trousers: "#27509A" },
+      { ...CAST.dev, hairdo: "bun", top: "#6F5BEA" },
       {
         view: "side",
         lean: 0.26 + 0.03 * b.wave(1, 0.5),

@@ -23,7 +23,7 @@ function discJockey(b: Brush) {
       view: "front",
       eyesShut: true,
       hands: [
-        [-62 + 10 * b.wave(BEATS), -16],
+        [-70 + 10 * b.wave(BEATS), -12],
         [72, -160 + 12 * b.wave(BEATS)],
       ],
     });
@@ -87,6 +87,9 @@ export const rave: Scene = (b) => {
   repeat(4, (i) => {
     const lamp = { x: 105 + i * 170, y: 240, rotate: (i - 1.5) * 0.2 + 0.5 * b.wave(1, i / 2) };
     b.beam({ ...lamp, alpha: 0.5 }, 720, 90, cycle(LASERS, i + 1));
+    repeat(3, (ray) =>
+      b.beam({ ...lamp, rotate: lamp.rotate + (ray - 1) * 0.12 }, 760, 1, cycle(LASERS, i + 1)),
+    );
     b.circle(lamp.x, lamp.y, 17, "#170C36");
     sun(b, lamp.x, lamp.y + 3, 9);
   });

@@ -101,5 +101,5 @@ export const stall: Scene = (b) => {
   b.rect(80, 668, 560, 22, "#E5A562", 6);
   for (const x of [84, 636]) paperLantern(b, { x, y: 410, scale: 1.1 }, "#FF5A3C");
   diner(b, { x: 130, y: 750, scale: 0.95 }, CAST.emi);
-  diner(b, { x: 580, y: 760, scale: 0.95, flip: true }, CAST.ada);
+  diner(b, { x: 580, y: 760, scale: 0.95, flip: true }, CAST.dev);
 };

@@ -3,7 +3,7 @@ import { CAST } from "../kit/cast";
 import { candle, LAMPLIGHT, starfield, sun } from "../kit/lights";
 import { person, STANDING } from "../kit/person";
 import { floor, shadow, skyline } from "../kit/town";
-import { cycle, scatter } from "../kit/variety";
+import { cycle, repeat, scatter } from "../kit/variety";
 
 const ROOF = "#141438";
 const PLOUGH: Point[] = [
@@ -34,25 +34,27 @@ function heavens(b: Brush) {
   });
   starfield(b, 110, 600);
   b.line(PLOUGH, fade("#CFE4FF", 0.45 + 0.25 * b.wave(1, 0.25)), 2);
-  for (const star of PLOUGH) sun(b, ...star, 4.5);
-  b.group({ x: 560, y: 350, rotate: -0.35 }, () => {
+  PLOUGH.forEach((star, i) => sun(b, ...star, 5 + 1.8 * b.wave(2, -i / 7)));
+  b.group({ x: 560, y: 350, rotate: -0.35 + 0.12 * b.wave(1) }, () => {
     b.glow(0, 0, 150, "#FFD9A0", 0.5);
     b.stroke(oval(0, 0, 70, 17), "#E0B486", 8);
     b.circle(0, 0, 37, b.gradient(-37, 37, ["#FFF0C8", "#F5B971", "#FFDCA0", "#D9825B"]));
     b.stroke("M-70 0 a70 17 0 0 0 140 0", "#FFF0C8", 8);
   });
-  const flight = Math.min(1, b.phase(2, 0.15) * 2.5);
-  b.beam(
-    {
-      x: 520 - 420 * flight,
-      y: 190 + 150 * flight,
-      rotate: -1.91,
-      alpha: Math.sin(Math.PI * flight),
-    },
-    170,
-    1,
-    "#FFFFFF",
-  );
+  repeat(3, (i) => {
+    const flight = Math.min(1, b.phase(1, 0.12 + i / 3) * 3.5);
+    b.beam(
+      {
+        x: 540 + i * 70 - 420 * flight,
+        y: 170 + i * 110 + 150 * flight,
+        rotate: -1.91,
+        alpha: Math.sin(Math.PI * flight),
+      },
+      190,
+      1,
+      "#FFFFFF",
+    );
+  });
 }
 
 function telescope(b: Brush) {
@@ -82,24 +84,24 @@ export const stars: Scene = (b) => {
   b.fill("M62 780 V676 H54 V660 H136 V676 H128 V780Z", ROOF);
   b.group({ x: 96, y: 661, scale: 0.85 }, () => cat(b));
   shadow(b, 300, 846, 170);
-  shadow(b, 530, 846, 70);
+  shadow(b, 545, 846, 70);
   telescope(b);
-  b.group({ x: 178, y: 742 }, () => {
-    person(b, CAST.ada, {
+  b.group({ x: 160, y: 762 }, () => {
+    person(b, CAST.emi, {
       view: "side",
       lean: 0.62 + 0.03 * b.wave(1),
       nod: -0.6,
       hands: [
-        [122 + 4 * b.wave(3), -84],
-        [46, 26],
+        [40, 4],
+        [146 + 5 * b.wave(3), -100],
       ],
       feet: [
-        [-34, 92],
-        [44, 92],
+        [-4, 70],
+        [54, 70],
       ],
     });
   });
-  b.group({ x: 530, y: 706, scale: 0.9, flip: true }, () => {
+  b.group({ x: 540, y: 702 - 3 * b.wave(4), scale: 0.9 }, () => {
     person(
       b,
       { ...CAST.fin, top: "#F2603F" },
@@ -107,10 +109,10 @@ export const stars: Scene = (b) => {
         view: "side",
         lean: -0.08,
         nod: -0.35,
-        hands: [[-8, 2], polar([0, -88], 97, -0.75 + 0.14 * b.wave(1))],
+        hands: [[-8, 2], polar([0, -88], 97, -0.7 + 0.2 * b.wave(2))],
         feet: STANDING,
       },
     );
   });
-  for (const x of [90, 116, 628]) candle(b, x, 850, 20 + (x % 7) * 4);
+  for (const x of [72, 98, 630]) candle(b, x, 850, 20 + (x % 7) * 4);
 };

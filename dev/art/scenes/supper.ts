@@ -33,7 +33,7 @@ function room(b: Brush) {
 
 function guest(b: Brush, place: Placement, look: Look, view: Pose["view"]) {
   const cheer = b.wave(2, 0.2 + (place.x ?? 0) / 5000);
-  const [x, y] = [58 + 6 * cheer, -104 - 30 * cheer];
+  const [x, y] = [53 + 10 * cheer, -104 - 30 * cheer];
   const glass = () =>
     b.group({ x, y, rotate: 0.12 * cheer }, () => {
       b.stroke("M0 -14 V16 m-9 0 h18", "#F4F0FF", 3);
@@ -72,7 +72,7 @@ function feast(b: Brush) {
       ),
     );
   });
-  for (const x of [255, 465]) candle(b, x, 780, 62);
+  for (const x of [340, 380]) candle(b, x, 712, 40);
   shadow(b, 360, 800, 84);
   b.stroke("M282 748 H438", "#B8541E", 12);
   b.fill("M292 732 H428 C436 822 284 822 292 732Z", "#E5782E");
@@ -87,10 +87,10 @@ export const supper: Scene = (b) => {
   b.glow(360, 640, 420, LAMPLIGHT, 0.5);
   guest(b, { x: 272, y: TABLE, scale: 1.12 }, CAST.ada, "front");
   guest(b, { x: 448, y: TABLE, scale: 1.12, flip: true }, CAST.cal, "front");
-  guest(b, { x: 105, y: TABLE + 24, scale: 1.18 }, CAST.emi, "side");
+  guest(b, { x: 112, y: TABLE + 24, scale: 1.18 }, CAST.emi, "side");
   guest(
     b,
-    { x: 615, y: TABLE + 24, scale: 1.18, flip: true },
+    { x: 608, y: TABLE + 24, scale: 1.18, flip: true },
     { ...CAST.bea, hair: "#E4DEE8", top: "#6F5BEA" },
     "side",
   );

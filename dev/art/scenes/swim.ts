@@ -39,7 +39,7 @@ function lighthouse(b: Brush) {
 
 function swimmer(b: Brush, place: Placement, look: Look) {
   const offset = (place.x ?? 0) / 800;
-  const hand = (half: number) => polar([0, -88], 94, TURN * b.phase(STROKES, offset + half + 0.25));
+  const hand = (half: number) => polar([0, -88], 94, TURN * b.phase(STROKES, offset + half + 0.1));
   const kick = 18 * b.wave(STROKES * 3);
   b.group(place, () => {
     b.group({ y: 4 * b.wave(STROKES), rotate: 1.36 }, () => {
@@ -95,7 +95,7 @@ export const swim: Scene = (b) => {
   lighthouse(b);
   b.band(550, 700, ["#3AA8D0", "#5ED8D8"]);
   shimmer(b, [120, 554, 150, 80], 12, WHITE_HOT);
-  b.group({ x: 96, y: 604 + 4 * b.wave(STROKES), rotate: 0.12 * b.wave(STROKES, 0.25) }, () => {
+  b.group({ x: 620, y: 608 + 4 * b.wave(STROKES), rotate: 0.12 * b.wave(STROKES, 0.25) }, () => {
     b.stroke("M0 0 V-84", "#27306E", 4);
     b.fill("M0 -86 l36 13 l-36 13Z M-26 0 C-26 -48 26 -48 26 0 Q0 8 -26 0Z", "#F2603F");
   });

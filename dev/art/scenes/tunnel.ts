@@ -42,6 +42,7 @@ function vault(b: Brush, depth: number) {
           1.1,
         ),
       );
+      for (const x of [-120, 97]) b.rect(x, 88, 23, 13, stone);
       repeat(4, (i) => b.stroke(`M-117 ${22 + i * 22} h17 m200 0 h17`, mortar, 1.1));
     },
   );
@@ -77,9 +78,10 @@ export const tunnel: Scene = (b) => {
   b.glow(...FAR_END, 210, "#7FFFE0", 0.95);
   shimmer(b, [280, 660, 160, 200], 18, "#8FF0DC");
   shimmer(b, [430, 850, 190, 260], 18, LAMPLIGHT);
-  birds(b, [250, 360, 220, 90], "#140A26");
+  birds(b, [220, 330, 200, 80], "#140A26");
   explorer(b, { x: 250, y: 680, scale: 0.85, flip: true }, CAST.emi, ([x, y]) => {
-    paperLantern(b, { x: x + 6, y, scale: 0.7 }, "#FFB23E");
+    b.stroke(`M${x - 8} ${y + 10} l54 -62`, "#3A1B20", 5);
+    paperLantern(b, { x: x + 46, y: y - 52, scale: 0.8 }, "#FFB23E");
   });
   explorer(b, { x: 430, y: 680, scale: 1.08 }, { ...CAST.fin, top: "#FFC845" }, ([x, y]) => {
     b.glow(x, y - 70, 330, "#FF9A3C", 0.55);
