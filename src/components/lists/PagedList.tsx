@@ -49,25 +49,21 @@ export function PagedList<Item>({
   );
 
   return (
-    <Loadable remote={paged}>
-      {(items) => (
-        <FlatList
-          data={items}
-          keyExtractor={keyOf}
-          renderItem={({ item }) => children(item)}
-          onEndReached={() => hasMore && !isFetching && !error && loadMore()}
-          onEndReachedThreshold={1}
-          refreshing={isPulled}
-          onRefresh={reload}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="grow gap-3 px-4 py-2"
-          numColumns={columns}
-          {...(columns > 1 && { columnWrapperClassName: "gap-3" })}
-          ListHeaderComponent={header}
-          ListEmptyComponent={empty}
-          ListFooterComponent={footer}
-        />
-      )}
-    </Loadable>
+    <FlatList
+      data={paged.data ?? []}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => children(item)}
+      onEndReached={() => hasMore && !isFetching && !error && loadMore()}
+      onEndReachedThreshold={1}
+      refreshing={isPulled}
+      onRefresh={reload}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow gap-3 px-4 py-2"
+      numColumns={columns}
+      {...(columns > 1 && { columnWrapperClassName: "gap-3" })}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<Loadable remote={paged}>{() => empty}</Loadable>}
+      ListFooterComponent={paged.data && footer}
+    />
   );
 }
