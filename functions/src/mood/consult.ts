@@ -10,7 +10,7 @@ export type ReplyStream = EndpointRequest<string>["stream"];
 const MAX_OUTPUT_LENGTH = 3000;
 
 /** Where the sentences end. Models like to wrap JSON in a code fence. */
-const PICKS_START = /[{`]/;
+const PICKS_START = /\{\s*"|```/;
 
 const picks = z.object({ ids: z.array(z.unknown()) });
 
@@ -36,7 +36,7 @@ export async function consult(
   }
 
   const reply = sentencesOf(output).trimEnd();
-  const recommendedIds = offeredIdsIn(output, briefing);
+  const recommendedIds = offeredIdsIn(output.slice(output.search(PICKS_START)), briefing);
   if (!reply || recommendedIds.length === 0) throw new Error("The model's reply was incomplete.");
   requirePolite(reply);
   await show(reply);
@@ -48,8 +48,8 @@ function sentencesOf(output: string): string {
   return sentences;
 }
 
-function offeredIdsIn(output: string, { experiences, maxPicks }: Briefing): string[] {
-  const json = output.slice(output.indexOf("{"), output.lastIndexOf("}") + 1);
+function offeredIdsIn(ending: string, { experiences, maxPicks }: Briefing): string[] {
+  const json = ending.slice(ending.indexOf("{"), ending.lastIndexOf("}") + 1);
   return [...new Set(picks.parse(JSON.parse(json)).ids)]
     .flatMap((id) => experiences.find((offered) => offered.id === id)?.id ?? [])
     .slice(0, maxPicks);

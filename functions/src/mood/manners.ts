@@ -2,9 +2,10 @@ import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from "o
 import { fold } from "../../../domain/words";
 
 /** Foods, places and plain words that have a rude word inside. Written without accents. */
-const INNOCENT = `artisanal, assort, booby, cockpit, cum laude, cumin, dickinson, fagiol, fukagawa,
-  fukui, fukuoka, fukushima, moby dick, mole negro, penistone, pissaladiere, pissarro, rapeseed,
-  rio negro, scat sing, shiitake, shitamachi, spotted dick, titter`.split(/,\s+/);
+const INNOCENT = `artisanal, assort, booby, cockpit, cum laude, cumin, dickinson, dos negros,
+  fagiol, fukagawa, fukui, fukuoka, fukushima, gowanus, kanal, moby dick, mole negro, penistone,
+  pissaladiere, pissarro, rapeseed, rio negro, scat sing, shiitake, shitamachi, spotted dick,
+  titter`.split(/,\s+/);
 
 const profanities = englishDataset.build();
 const profanity = new RegExpMatcher({
@@ -16,13 +17,13 @@ const profanity = new RegExpMatcher({
 const anyOf = (words: string) => `(?:${words.trim().split(/\s+/).join("|")})`;
 
 const NAME_CALLING = anyOf(`brainless cretins? dimwits? dumb(?:ass|est)? halfwits? idiot(?:s|ic)?
-  imbeciles? losers? moron(?:s|ic)? pathetic scumbags? stupid(?:est|ity)? worthless`);
+  imbeciles? loser moron(?:s|ic)? pathetic scumbags? stupid(?:est|ity)? worthless`);
 
 /** Fine for a Tuesday or a museum, and an insult when said of the traveller. */
 const UNKIND =
   anyOf(`annoying basic bore boring clown clueless coward creep disgrace disgusting dull
-  embarrassment failure fat fool freak hopeless ignorant jerk joke lame lazy pig slob tasteless
-  trash ugly unlovable useless waste`);
+  embarrassment failure fat fool freak hopeless ignorant jerk joke lame lazy losers pig slob
+  tasteless trash ugly unlovable useless waste`);
 
 const FILLER =
   anyOf(`a an absolute(?:ly)? being bit clearly complete(?:ly)? honestly just kind kinda
@@ -30,7 +31,8 @@ const FILLER =
 
 const INSULTS = [
   NAME_CALLING,
-  `you(?:'re| are| look| sound| seem| must be)?(?: ${FILLER})* ${UNKIND}`,
+  `you(?:'re| are| look| sound| seem| must be)(?: ${FILLER})* ${UNKIND}`,
+  `you(?: ${FILLER}| ${UNKIND})* ${UNKIND}(?=[.,!?]|$)`,
   `your (?:face|life|personality|question|taste) is(?: ${FILLER})* ${UNKIND}`,
   `(?:how|what an?) ${UNKIND} you (?:are|look|sound)`,
   "(?:nobody|no one) (?:likes|loves|wants|cares about) you",

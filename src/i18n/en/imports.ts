@@ -1,1 +1,26 @@
-export const imports = {} as const;
+export const imports = {
+  title: "Import from socials",
+  pitch: "Turn a TikTok or Instagram post into a plan",
+  link: "TikTok or Instagram link",
+  linkPlaceholder: "https://www.instagram.com/reel/…",
+  linkMissing: "Paste a link first.",
+  paste: "Paste",
+  preview: "Preview",
+  introTitle: "Saw somewhere good?",
+  intro:
+    "Copy the post's link and paste it here. We'll work out where it is and what you can do there.",
+  platforms: { tiktok: "TikTok", instagram: "Instagram" },
+  thumbnail: "The post's thumbnail",
+  noCaption:
+    "{{platform}} didn't share this post's details. The link is kept with the place you add.",
+  place: "Place",
+  guessedPlace: "Our guess",
+  changePlace: "Change",
+  keepPlace: "Keep {{name}}",
+  placeField: "Where is it?",
+  placePlaceholder: "A café, a viewpoint, a neighbourhood",
+  useTyped: "Use “{{name}}” as typed",
+  matches: "Matching experiences",
+  noMatches: "Nothing in our catalogue matches this one yet.",
+  add: "Add place to itinerary",
+} as const;

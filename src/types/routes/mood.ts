@@ -1,1 +1,7 @@
-export type MoodRoutes = { Import: { text?: string } | undefined };
+import type { Mood } from "../../../domain/mood/recommendation";
+
+export type MoodRoutes = {
+  PlanTrip: { mood?: Mood } | undefined;
+  /** `text` is a share to preview straight away. */
+  Import: { text?: string } | undefined;
+};
