@@ -15,6 +15,11 @@ export const timeZoneName = z
   .max(64)
   .refine(isTimeZone, "Use a time zone such as Europe/Lisbon.");
 
+export function wholeNumber(least: number, most: number) {
+  const problem = `Use a whole number from ${least} to ${most.toLocaleString("en-US")}.`;
+  return z.int(problem).min(least).max(most);
+}
+
 /** Trimmed text that may be empty. */
 export function textUpTo(max: number) {
   return z

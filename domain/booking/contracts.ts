@@ -4,13 +4,12 @@ import { MAX_CAPACITY } from "../catalogue/slot";
 import { contract } from "../contract";
 import { couponCode, couponCodeOrBlank } from "../coupons/code";
 import type { CouponTerms } from "../coupons/coupon";
-import { documentId } from "../fields";
+import { documentId, wholeNumber } from "../fields";
 import { currencyCode } from "../money";
 import type { BookingStatus } from "./booking";
 import type { Price } from "./price";
 
-const GUESTS_PROBLEM = `Book a whole number of guests, from 1 to ${MAX_CAPACITY}.`;
-const guests = z.int(GUESTS_PROBLEM).min(1).max(MAX_CAPACITY);
+const guests = wholeNumber(1, MAX_CAPACITY);
 const ofBooking = z.object({ bookingId: documentId });
 
 export interface PaymentReference {

@@ -24,7 +24,7 @@ export function Avatar({ name, url, size = 48 }: AvatarProps) {
       <Text variant={size > 64 ? "display" : "strong"} allowFontScaling={false}>
         {initials.toUpperCase()}
       </Text>
-      {url ? <Image alt="" source={url} style={StyleSheet.absoluteFill} /> : null}
+      {url ? <Image accessibilityLabel="" source={url} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }

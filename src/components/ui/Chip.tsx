@@ -12,7 +12,7 @@ const LOOKS = {
   },
   glass: {
     on: { ground: "border-card bg-card", color: "ink" },
-    off: { ground: "border-transparent bg-card/20", color: "card" },
+    off: { ground: "border-transparent bg-muted/70", color: "card" },
   },
 } as const;
 

@@ -7,7 +7,7 @@ const VARIANTS = {
   card: { ground: "bg-card", color: "ink" },
   tint: { ground: "bg-action-tint", color: "action" },
   primary: { ground: "bg-action", color: "card" },
-  glass: { ground: "bg-card/20", color: "card" },
+  glass: { ground: "bg-muted/70", color: "card" },
   plain: { ground: "", color: "muted" },
 } satisfies Record<string, { ground: string; color: PaletteColor }>;
 

@@ -23,7 +23,12 @@ export function Poster({ of, className, children }: PosterProps) {
       <Gradient name={gradient} />
       <Icon name={icon} size={24} color="card" />
       {url ? (
-        <Image alt="" source={url} recyclingKey={url} style={StyleSheet.absoluteFill} />
+        <Image
+          accessibilityLabel=""
+          source={url}
+          recyclingKey={url}
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
       {children}
     </View>

@@ -1,11 +1,9 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { type DefaultValues, type FieldValues, useForm } from "react-hook-form";
 import { z } from "zod";
 import { personName } from "../../../domain/accounts/account";
 import { mailResetLink, signInWithEmail, signUpWithEmail } from "../../api/signIn";
 import { i18n } from "../../i18n";
-import { useAction } from "../useAction";
+import { useActionForm } from "../useActionForm";
 
 export const SHORTEST_PASSWORD = 8;
 
@@ -19,27 +17,14 @@ const newPassword = z
   .string()
   .min(SHORTEST_PASSWORD, i18n.t("signIn.passwordShort", { count: SHORTEST_PASSWORD }));
 
-function useEmailForm<Values extends FieldValues>(
-  schema: z.ZodType<Values, Values>,
-  defaultValues: DefaultValues<Values>,
-  send: (values: Values) => Promise<void>,
-) {
-  const { control, handleSubmit } = useForm<Values, unknown, Values>({
-    resolver: zodResolver(schema),
-    defaultValues,
-  });
-  const { run, isBusy, failure } = useAction(send);
-  return { control, isBusy, failure, submit: () => handleSubmit((values) => run(values))() };
-}
-
 export function useSignInForm() {
-  return useEmailForm(z.object({ email, password }), { email: "", password: "" }, (values) =>
+  return useActionForm(z.object({ email, password }), { email: "", password: "" }, (values) =>
     signInWithEmail(values.email, values.password),
   );
 }
 
 export function useCreateAccountForm() {
-  return useEmailForm(
+  return useActionForm(
     z.object({ name: personName, email, password: newPassword }),
     { name: "", email: "", password: "" },
     (values) => signUpWithEmail(values.name, values.email, values.password),
@@ -48,7 +33,7 @@ export function useCreateAccountForm() {
 
 export function useResetForm() {
   const [sentTo, setSentTo] = useState<string>();
-  const form = useEmailForm(z.object({ email }), { email: "" }, async (values) => {
+  const form = useActionForm(z.object({ email }), { email: "" }, async (values) => {
     setSentTo(undefined);
     await mailResetLink(values.email);
     setSentTo(values.email);

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { DELETED_USER_ID } from "../../../domain/accounts/deletion";
 import { type Booking, isRefundable, statusAt } from "../../../domain/booking/booking";
 import { formatMoney } from "../../../domain/money";
 import { SECOND } from "../../../domain/time";
@@ -86,7 +87,7 @@ export function Ticket({ booking, step, onPaymentOpened }: TicketProps) {
           )
         )}
       </ScreenBody>
-      {!payment.isConfirming && (
+      {!payment.isConfirming && booking.hostId !== DELETED_USER_ID && (
         <ScreenFooter>
           <Notice message={cancellation.failure?.message} />
           {awaitsPayment ? (

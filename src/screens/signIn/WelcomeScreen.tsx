@@ -18,7 +18,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
       <Gradient name="welcome" />
       <ScreenBody>
         <View className="grow items-center justify-center gap-2 px-6 py-6">
-          <Image alt="" source={LOGO} style={{ width: 112, height: 112 }} />
+          <Image accessibilityLabel="" source={LOGO} style={{ width: 112, height: 112 }} />
           <Text role="heading" variant="display" className="pt-3">
             {t("common.appName")}
           </Text>
