@@ -1,0 +1,10 @@
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+export async function shareCsv(name: string, csv: string): Promise<void> {
+  // The file stays in the cache, since the chosen app may read it after the sheet has closed.
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(csv);
+  await shareAsync(file.uri, { mimeType: "text/csv", UTI: "public.comma-separated-values-text" });
+}
