@@ -1,4 +1,5 @@
 import type { Instant } from "../time";
+import { uniqueBy } from "../uniqueBy";
 
 /** Repeated in firestore.rules; a rules test keeps the two equal. */
 export const MESSAGE_LIMIT = 1000;
@@ -47,10 +48,31 @@ export function messageKey({ senderId, clientId }: Message): string {
   return `${senderId}/${clientId}`;
 }
 
-/** Keeps the first of each message that is there more than once. */
-export function withoutRepeats<Kept extends Message>(messages: Kept[]): Kept[] {
-  const seen = new Set<string>();
-  return messages.filter(
-    (message) => !seen.has(messageKey(message)) && seen.add(messageKey(message)),
-  );
+/** A thread, newest first, with those of `sent` (oldest first) that it lacks, and no repeats. */
+export function withMessages(thread: Message[], sent: Message[]): Message[] {
+  return uniqueBy([...[...thread].reverse(), ...sent], messageKey).reverse();
+}
+
+export function headingOf(thread: ThreadHeading): ThreadHeading {
+  const { id, travellerId, hostId, experienceId, title, travellerName, hostName } = thread;
+  return { id, travellerId, hostId, experienceId, title, travellerName, hostName };
+}
+
+export function otherPartyName(thread: ThreadHeading, userId: string): string {
+  return thread.hostId === userId ? thread.travellerName : thread.hostName;
+}
+
+export function isUnread(conversation: Conversation, userId: string, readUntil: Instant): boolean {
+  const { lastMessage, lastMessageAt } = conversation;
+  return lastMessage !== undefined && lastMessage.senderId !== userId && lastMessageAt > readUntil;
+}
+
+/** Only the newest markers are followed. A thread older than all of those counts as read. */
+export const READ_MARKERS_FOLLOWED = 500;
+
+export function readUntilIn(markers: ReadMarker[], conversationId: string): Instant {
+  const own = markers.find(({ id }) => id === conversationId);
+  if (own) return own.readUntil;
+  if (markers.length < READ_MARKERS_FOLLOWED) return 0;
+  return Math.min(...markers.map(({ readUntil }) => readUntil));
 }

@@ -45,6 +45,13 @@ export function lastDateOf({ startDate, days }: ItineraryOutline): Day {
   return shiftDay(startDate, days - 1);
 }
 
+export function outlineChanges(before: ItineraryOutline, after: ItineraryOutline) {
+  const changed = itineraryOutline
+    .keyof()
+    .options.filter((field) => before[field] !== after[field]);
+  return Object.fromEntries(changed.map((field) => [field, after[field]]));
+}
+
 /** The index of the day on which a booked stop falls, if the trip covers it. */
 export function bookedDayIn(outline: ItineraryOutline, stop: Stop): number | undefined {
   const date = bookedDateOf(stop);

@@ -1,8 +1,11 @@
 import { getAuth } from "firebase/auth";
 import {
   collection,
+  disableNetwork,
   doc,
   type DocumentSnapshot,
+  enableNetwork,
+  type FirestoreError,
   getDocFromServer,
   getDocsFromServer,
   getFirestore,
@@ -106,4 +109,16 @@ export function transact<Result>(work: (batch: Transaction) => Promise<Result>):
 /** Writes at once or fails. Offline, a plain `setDoc` would hang, and die with the app. */
 export function writeNow(write: (batch: Transaction) => unknown): Promise<void> {
   return transact(async (batch) => void (await write(batch)));
+}
+
+/** Whether trying a failed write again can't help. A lapsed sign-in is denied too, but may return. */
+export function isFinalRefusal(error: unknown): boolean {
+  const { code } = error as FirestoreError;
+  if (code === "permission-denied") return getAuth().currentUser !== null;
+  return code === "not-found" || code === "invalid-argument";
+}
+
+/** On a phone the SDK can't see the network return, and would wait up to a minute to try again. */
+export function reportNetwork(isOnline: boolean): Promise<void> {
+  return isOnline ? enableNetwork(getFirestore()) : disableNetwork(getFirestore());
 }

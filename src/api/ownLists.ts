@@ -1,10 +1,10 @@
 import { limit, orderBy, type Query, query } from "firebase/firestore";
-import type { ReadMarker } from "../../domain/messages/conversation";
+import { withoutBlanks } from "../../domain/contract";
+import { READ_MARKERS_FOLLOWED, type ReadMarker } from "../../domain/messages/conversation";
 import type { OwnList, OwnWrite } from "../../domain/ownLists";
 import { toStored } from "../../domain/stored";
 import type { Itinerary, ItineraryItem } from "../../domain/trips/itinerary";
 import type { WishlistItem } from "../../domain/trips/wishlist";
-import { withoutBlanks } from "./call";
 import { collectionAt, documentAt, liveList, transact } from "./firestore";
 
 export interface OwnModels {
@@ -13,8 +13,6 @@ export interface OwnModels {
   itineraryItems: ItineraryItem;
   readMarkers: ReadMarker;
 }
-
-export const READ_MARKERS_FOLLOWED = 500;
 
 /** Repeated in firestore.rules. */
 const RECEIPTS_KEPT = 100;

@@ -5,14 +5,14 @@ import type { OwnWrite } from "../../domain/ownLists";
 
 interface Queued {
   id: string;
-  /** The server said no. It stays, out of the queue's way, until the user retries or drops it. */
-  isRefused?: boolean;
+  /** What the user would say it is about. Empty for bookkeeping, such as a read marker. */
+  subject: string;
+  /** How its last try failed. A refused entry stays, out of the way, until retried or dropped. */
+  setback?: "unreachable" | "refused";
 }
 
 /** Writes that succeed or fail together. */
 export interface QueuedEdit extends Queued {
-  /** What the user would call the thing changed. Bookkeeping, such as a read marker, has none. */
-  subject?: string;
   writes: OwnWrite[];
 }
 
@@ -29,28 +29,31 @@ export const outboxSlice = createSlice({
   initialState: [] as OutboxEntry[],
   reducers: {
     editQueued: {
-      prepare: (writes: OwnWrite[], subject?: string) => ({
+      prepare: (writes: OwnWrite[], subject: string = "") => ({
         payload: { id: randomUUID(), subject, writes },
       }),
       reducer: (outbox, { payload }: PayloadAction<QueuedEdit>) => [...outbox, payload],
     },
-    messageQueued(outbox, { payload }: PayloadAction<Omit<QueuedMessage, "id">>) {
-      outbox.push({ ...payload, id: payload.message.clientId });
+    messageQueued(outbox, { payload }: PayloadAction<Pick<QueuedMessage, "thread" | "message">>) {
+      outbox.push({ ...payload, id: payload.message.clientId, subject: payload.thread.title });
     },
     entryRemoved: (outbox, { payload: id }: PayloadAction<string>) =>
       outbox.filter((entry) => entry.id !== id),
-    entryRefused: (outbox, { payload: id }: PayloadAction<string>) =>
-      outbox.map((entry) => (entry.id === id ? { ...entry, isRefused: true } : entry)),
+    entryFailed: (outbox, { payload }: PayloadAction<Pick<Queued, "id" | "setback">>) =>
+      outbox.map((entry) => (entry.id === payload.id ? { ...entry, ...payload } : entry)),
     entryRetried: (outbox, { payload: id }: PayloadAction<string>) =>
-      outbox.map((entry) => (entry.id === id ? { ...entry, isRefused: false } : entry)),
+      outbox.map((entry) => (entry.id === id ? { ...entry, setback: undefined } : entry)),
   },
 });
 
-export const { editQueued, messageQueued, entryRemoved, entryRefused, entryRetried } =
+export const { editQueued, messageQueued, entryRemoved, entryFailed, entryRetried } =
   outboxSlice.actions;
 
+export const isRefused = (entry: OutboxEntry) => entry.setback === "refused";
 export const isEdit = (entry: OutboxEntry): entry is QueuedEdit => "writes" in entry;
 export const isMessage = (entry: OutboxEntry): entry is QueuedMessage => "message" in entry;
 
 /** Whether the user made this entry and would miss it. */
-export const isUsersWork = (entry: OutboxEntry) => isMessage(entry) || entry.subject !== undefined;
+export const isUsersWork = (entry: OutboxEntry) => entry.subject !== "";
+
+export const nextToSend = (outbox: OutboxEntry[]) => outbox.find((entry) => !isRefused(entry));

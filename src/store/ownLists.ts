@@ -1,14 +1,14 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { type OwnList, withWrites } from "../../domain/ownLists";
 import { liveOwnList, type OwnModels } from "../api/ownLists";
-import { isEdit } from "./outbox";
+import { isEdit, isRefused } from "./outbox";
 import type { AppState } from "./reducer";
 import { storedResult } from "./snapshots";
 
 const NOTHING: never[] = [];
 
 const selectWaitingWrites = createSelector([(state: AppState) => state.outbox], (outbox) =>
-  outbox.filter(isEdit).flatMap(({ isRefused, writes }) => (isRefused ? [] : writes)),
+  outbox.filter(isEdit).flatMap((edit) => (isRefused(edit) ? [] : edit.writes)),
 );
 
 function selectorOf<List extends OwnList>(list: List): (state: AppState) => OwnModels[List][] {

@@ -1,9 +1,10 @@
 import { formatMoneyShort } from "../../domain/money";
-import { formatDay } from "../../domain/time";
+import { formatDay, formatMoment } from "../../domain/time";
 import { type ItineraryOutline, lastDateOf } from "../../domain/trips/itinerary";
+import type { Stop } from "../../domain/trips/stops";
 import type { ListingSummary } from "../../domain/trips/wishlist";
 import { i18n } from "../i18n";
-import { describeDuration } from "./wording";
+import { describeDuration, describeZone } from "./wording";
 
 /** "Thu 7 Jan – Sat 9 Jan", or the one date of a day trip. */
 export function describeDates(outline: ItineraryOutline): string {
@@ -18,4 +19,12 @@ export function describeOffer({ priceMinor, currency, durationMin }: ListingSumm
     price: formatMoneyShort(priceMinor, currency),
     duration: describeDuration(durationMin),
   });
+}
+
+/** A booked stop's time, an experience's category, or what can be done with a place. */
+export function describeStop({ startsAt, timeZone, category, placeLat }: Stop): string {
+  if (startsAt && timeZone)
+    return `${formatMoment(startsAt, timeZone)} · ${describeZone(timeZone)}`;
+  if (category) return i18n.t(`common.categories.${category}`);
+  return i18n.t(placeLat === undefined ? "trips.stop.place" : "common.openInMaps");
 }

@@ -1,6 +1,12 @@
+import { onDocumentCreated } from "firebase-functions/firestore";
 import type { Backend } from "../platform/backend";
-import { callables } from "../platform/callables";
+import { keepLastMessage } from "./keepLastMessage";
 
 export function messageFunctions(backend: Backend) {
-  return callables(backend, []);
+  return {
+    keepLastMessage: onDocumentCreated(
+      { document: "conversations/{conversationId}/messages/{messageId}", retry: true },
+      ({ params }) => keepLastMessage(backend, params.conversationId),
+    ),
+  };
 }

@@ -8,7 +8,6 @@ export const trips = {
   wishlist: {
     empty: "Nothing saved. Start swiping.",
     toFeed: "Open the feed",
-    remove: "Remove {{title}} from wishlist",
     full: "A wishlist holds {{limit, number}} experiences. Remove one to save another.",
   },
   itineraries: {
@@ -33,6 +32,34 @@ export const trips = {
     toNew: "Create and add",
     otherDay: "This booking is for {{date}}.",
     done: "Added to day {{number}} of {{title}}",
+  },
+  plan: {
+    missing: "This itinerary has been deleted.",
+    edit: "Edit name and dates",
+    fewerDays: "Stops on a day that you drop move to the last day.",
+    delete: "Delete itinerary",
+    deleteTitle: "Delete this itinerary?",
+    deleteMessage: "Its days and stops go for good. Your bookings and wishlist stay as they are.",
+    deleteConfirm: "Delete",
+  },
+  stop: {
+    place: "Place",
+    placeExample: "A café, a viewpoint, a market…",
+    asTyped: "Add “{{name}}”",
+    fromWishlist: "From your wishlist",
+    arrange: "Move or delete {{name}}",
+    rank: "Stop {{number}} of {{total}}",
+    earlier: "Move earlier",
+    later: "Move later",
+    source: "Watch the original post",
+    delete: "Delete stop",
+  },
+  outbox: {
+    offline_zero: "You're offline. Showing what's stored on this device.",
+    offline_one: "You're offline. {{count}} change will be sent when you reconnect.",
+    offline_other: "You're offline. {{count}} changes will be sent when you reconnect.",
+    refused:
+      "Your change to “{{subject}}” wasn't saved. It may have been deleted on another device.",
   },
   signOut: {
     title: "Sign out and lose changes?",

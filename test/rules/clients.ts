@@ -1,0 +1,26 @@
+import { randomUUID } from "node:crypto";
+import { readFileSync } from "node:fs";
+import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
+import { setLogLevel } from "firebase/firestore";
+import { openBackend } from "../support/backend";
+import { ports } from "../support/stack";
+
+// The SDK logs each denial, and these tests provoke them on purpose.
+setLogLevel("silent");
+
+/** A project of its own under firestore.rules: `backend` bypasses them, and `as(user)` doesn't. */
+export async function openClients() {
+  const projectId = `demo-${randomUUID().slice(0, 8)}`;
+  const rules = readFileSync("firestore.rules", "utf8");
+  const firestore = { host: "127.0.0.1", port: ports.firestore, rules };
+  const environment = await initializeTestEnvironment({ projectId, firestore });
+  const backend = openBackend({}, projectId);
+  const contextOf = (user) =>
+    user ? environment.authenticatedContext(user.id) : environment.unauthenticatedContext();
+
+  return {
+    backend,
+    as: (user) => contextOf(user).firestore(),
+    close: () => Promise.all([environment.cleanup(), backend.close()]),
+  };
+}
