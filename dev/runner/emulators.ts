@@ -18,9 +18,9 @@ interface EmulatorOptions {
   functionsDir?: string;
 }
 
-/** What is left is the functions' own logging, and real warnings. */
+/** What is left is the functions' own logging, the links that Auth would mail, and real warnings. */
 const ROUTINE_LINES = [
-  /^(i |✔ |[│┌├└])/,
+  /^[i✔] +(emulators|hub|logging|auth|firestore|functions|eventarc|tasks)\b|^[│┌├└]/,
   /Emulator Hub|reserved ports|Issues\? Report/,
   /request verification passed/,
   /requested "node" version|outdated version|drop support for Java|variable override/,
