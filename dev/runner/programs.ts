@@ -3,9 +3,13 @@ import { once } from "node:events";
 import path from "node:path";
 import { createInterface } from "node:readline";
 import { stripVTControlCharacters } from "node:util";
+import { MINUTE } from "../../domain/time";
 import { onShutdown, PlainError, shutDownWith, shuttingDown } from "./lifetime";
 
 export const ROOT = path.resolve(__dirname, "../..");
+
+/** The Firebase CLI waits up to a minute for running functions. */
+const TIME_TO_STOP = 2 * MINUTE;
 
 type Command = [program: string, ...args: string[]];
 
@@ -30,7 +34,7 @@ function launch(
   const exited = new Promise((resolve) => child.on("exit", resolve).on("error", resolve));
   const gone = exited.then(() => endGroup(child));
   onShutdown(() => {
-    child.kill("SIGINT");
+    if (child.kill("SIGINT")) setTimeout(() => child.kill("SIGKILL"), TIME_TO_STOP);
     return gone;
   });
   return child;

@@ -22,6 +22,7 @@ describe("firestore.indexes.json", () => {
 
   it("is checked against every query in the source", () => {
     expect(unreadable).toEqual([]);
+    expect(queries).not.toEqual([]);
   });
 
   it("has an index for every query", () => {

@@ -2,6 +2,7 @@ import { Router } from "express";
 import { z } from "zod";
 import { distanceKm } from "../../../domain/distance";
 import { latitude, longitude } from "../../../domain/fields";
+import { foldedWords } from "../../../domain/words";
 import { GAZETTEER, type GazetteerEntry } from "./gazetteer";
 
 const layer = z.enum("house street locality district city county state country other".split(" "));
@@ -16,10 +17,7 @@ const searchQuery = z.strictObject({
   lon: z.coerce.number().pipe(longitude).optional(),
 });
 
-function wordsIn(...texts: (string | undefined)[]): string[] {
-  const folded = texts.join(" ").normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
-  return folded.match(/[\p{L}\p{N}]+/gu) ?? [];
-}
+const wordsIn = (...texts: (string | undefined)[]) => foldedWords(texts.join(" "));
 
 /** Every typed word starts a word of the place, and at least one is in its own name. */
 function matches(typed: string[], { localName, properties }: GazetteerEntry): boolean {

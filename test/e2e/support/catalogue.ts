@@ -7,8 +7,10 @@ import { createUser, profileOf } from "./users";
 /** An approved experience with a ready sample video. Its `host` can sign in. */
 export async function publishExperience(backend, { host, scene = "kayak", ...fields } = {}) {
   const { db } = backend;
-  host ??= await createUser(backend, { role: "host", displayName: "Harbour Lanterns" });
-  const { experience, video } = withSampleVideo(anExperience(fields), profileOf(host), scene);
+  const listing = anExperience(fields);
+  const home = { homeLat: listing.lat, homeLon: listing.lon };
+  host ??= await createUser(backend, { role: "host", displayName: "Harbour Lanterns", ...home });
+  const { experience, video } = withSampleVideo(listing, profileOf(host), scene);
   await videos(db).doc(video.id).set(video);
   await experiences(db).doc(experience.id).set(experience);
   // Its trigger would do the same, but only after a while.

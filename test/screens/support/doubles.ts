@@ -61,10 +61,10 @@ jest.mock("firebase/functions", () => {
     FunctionsError: jest.requireActual("firebase/functions").FunctionsError,
     httpsCallable: (_functions, name) =>
       Object.assign(async (input) => ({ data: await answerCall(name, input) }), {
-        stream: async (input) => ({
-          stream: [],
-          data: Promise.resolve(await answerCall(name, input)),
-        }),
+        async stream(input, { signal } = {}) {
+          const answer = await answerCall(name, input, signal);
+          return answer?.stream ? answer : { stream: [], data: Promise.resolve(answer) };
+        },
       }),
   });
 });

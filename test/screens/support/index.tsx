@@ -2,7 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, configure, fireEventAsync, renderAsync, screen } from "@testing-library/react-native";
 import { getAuth } from "firebase/auth";
-import { AppProviders } from "./AppProviders";
+import { AppProviders } from "../../../src/AppProviders";
 import { AccountContext } from "../../../src/hooks/account/useAccount";
 import { createAppStore } from "../../../src/store";
 import { networkChanged } from "../../../src/store/connection";

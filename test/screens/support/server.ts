@@ -29,8 +29,8 @@ export function listen(key, otherwise, { onData, onError }) {
   return () => server.listeners.delete(report);
 }
 
-export async function answerCall(name, input) {
+export async function answerCall(name, ...args) {
   if (!(name in server.calls)) throw new Error(`Give renderScreen an answer for calls.${name}.`);
   const answer = server.calls[name];
-  return settle(typeof answer === "function" ? answer(input) : answer);
+  return settle(typeof answer === "function" ? answer(...args) : answer);
 }
