@@ -18,8 +18,6 @@ export interface ManagedCampaign extends Campaign {
   note?: string;
   /** A batch is complete once it has issued `maxUses` codes. */
   batch?: { prefix: string; issued: number };
-  /** Stored for the list's state filter, since a query can't compare two fields. */
-  isUsedUp: boolean;
   searchKeys: string[];
   createdAt: Instant;
   /** A user id, blank once that account is deleted. So is `changedBy`. */

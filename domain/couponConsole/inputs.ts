@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { EXPERIENCE_CATEGORIES } from "../catalogue/experience";
 import { couponCode, couponCodeOrBlank, normaliseCode } from "../coupons/code";
-import { calendarDay, documentId, textUpTo, timeZoneName } from "../fields";
+import { calendarDay, documentId, textUpTo, timeZoneName, wholeNumber } from "../fields";
 import { amountMinor, currencyCode } from "../money";
 import { CAMPAIGN_LIMITS } from "./campaign";
 
@@ -15,21 +15,16 @@ export const couponId = z
   .overwrite(normaliseCode)
   .regex(/^[A-Z0-9]+(_[A-Z0-9]+)?$/, "That isn't a coupon code.");
 
-function countUpTo(most: number) {
-  const problem = `Use a whole number from 1 to ${most.toLocaleString("en-US")}.`;
-  return z.int(problem).min(1).max(most);
-}
-
 /** The callable SDKs send a field that was left undefined as null. */
 function omissible<Field extends z.ZodType>(field: Field) {
   return field.nullish().transform((value) => value ?? undefined);
 }
 
-const usesAllowed = countUpTo(CAMPAIGN_LIMITS.uses);
-export const batchSize = countUpTo(CAMPAIGN_LIMITS.batchSize);
+const usesAllowed = wholeNumber(1, CAMPAIGN_LIMITS.uses);
+export const batchSize = wholeNumber(1, CAMPAIGN_LIMITS.batchSize);
 const note = textUpTo(CAMPAIGN_LIMITS.note);
 const positiveAmount = amountMinor.min(1, "Use an amount above zero.");
-const VALUE_RULES = { percent: countUpTo(100), fixed: positiveAmount };
+const VALUE_RULES = { percent: wholeNumber(1, 100), fixed: positiveAmount };
 
 /** What a public code and a batch have in common. */
 export const newTerms = z

@@ -7,17 +7,19 @@ import { exportCouponCsv } from "./exportCsv";
 import { listCoupons } from "./list";
 import { listCouponUses, readCouponReport } from "./report";
 
+export const CONSOLE_ENDPOINTS = [
+  createCoupon,
+  createCouponBatch,
+  issueBatchCodes,
+  setCouponActive,
+  editCoupon,
+  listCoupons,
+  readCouponReport,
+  listCouponUses,
+  listBatchCodes,
+  exportCouponCsv,
+];
+
 export function couponFunctions(backend: Backend) {
-  return callables(backend, [
-    createCoupon,
-    createCouponBatch,
-    issueBatchCodes,
-    setCouponActive,
-    editCoupon,
-    listCoupons,
-    readCouponReport,
-    listCouponUses,
-    listBatchCodes,
-    exportCouponCsv,
-  ]);
+  return callables(backend, CONSOLE_ENDPOINTS);
 }
