@@ -52,7 +52,7 @@ const guestCursor = z.object({ name: z.string().max(200), reference: z.string().
 export type GuestCursor = z.infer<typeof guestCursor>;
 
 export interface GuestPage {
-  entries: GuestEntry[];
+  items: GuestEntry[];
   /** Pass it as `after` for the next page. Absent on the last. */
   next?: GuestCursor;
 }

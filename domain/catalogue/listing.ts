@@ -39,6 +39,11 @@ export type ListingContent = z.infer<typeof listingContent>;
 
 export type ListingEdit = Partial<ListingContent & Pick<Experience, "videoId">>;
 
+/** Leaves out the category once it is the curators'. */
+export function editOf(listing: Experience, { category, ...rest }: ListingContent): ListingEdit {
+  return listing.approvedAt ? rest : { ...rest, category };
+}
+
 /** An approval doesn't outlive a change to one of these. firestore.rules enforces it. */
 export const REVIEWED_FIELDS = ["title", "videoId", "currency", "timeZone"] as const;
 

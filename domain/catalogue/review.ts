@@ -17,6 +17,12 @@ export const tagList = z
   .transform((tags) => [...new Set(tags.filter(Boolean))])
   .refine((tags) => tags.length <= REVIEW_LIMITS.tags, `Use at most ${REVIEW_LIMITS.tags} tags.`);
 
+/** "Night, water" or "#night #water". */
+export const typedTags = z
+  .string()
+  .transform((text) => text.split(/[,;#\n]/))
+  .pipe(tagList);
+
 export const rejectReason = requiredText(REVIEW_LIMITS.reason, "Tell the host what to change.");
 
 /** What bars a listing from approval. Rules can't tell a real currency or time zone. */

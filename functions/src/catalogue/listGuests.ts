@@ -28,7 +28,7 @@ export const listGuests = endpoint(
     });
     const last = found.size > PAGE ? entries.at(-1) : undefined;
     return {
-      entries: entries.filter(({ status }) => status !== "expired"),
+      items: entries.filter(({ status }) => status !== "expired"),
       next: last && { name: last.name, reference: last.reference },
     };
   },

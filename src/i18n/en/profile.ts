@@ -43,7 +43,6 @@ export const profile = {
     pictureDenied: "Allow access to upload a picture",
     pictureUnreadable: "That picture can't be read. Choose another.",
     pictureFailed: "The picture didn't upload. Check your connection and save again.",
-    saved: "Profile saved",
   },
   deletion: {
     title: "Delete account",

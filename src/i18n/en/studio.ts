@@ -21,16 +21,15 @@ export const studio = {
       archived: "It's out of the feed. Tickets already sold stay valid.",
     },
     edit: "Edit listing",
-    preview: "See it as a traveller",
-    addVideo: "Add a video",
+    addVideo: "Add a video to submit",
     submit: "Submit for review",
     submitted: "Sent for review",
     saved: "Listing saved",
-    archive: "Archive listing",
+    archive: "Archive",
     archiveQuestion: "Archive this listing?",
     archiveEffect:
       "Nobody will be able to find or book it, and it needs a review to come back. Tickets already sold stay valid unless you call their dates off.",
-    archiveConfirm: "Archive",
+    archiveConfirm: "Archive listing",
   },
   form: {
     /** In the order of the form. */
@@ -107,7 +106,8 @@ export const studio = {
     added_zero: "The listing already has those dates",
     added_one: "{{count}} date added",
     added_other: "{{count}} dates added",
-    taken: "{{taken}} of {{capacity}} seats taken",
+    taken_one: "{{taken}} of {{count}} seat taken",
+    taken_other: "{{taken}} of {{count}} seats taken",
     calledOff: "Called off",
   },
   date: {

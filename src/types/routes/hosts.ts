@@ -3,9 +3,9 @@ export type HostRoutes = {
   EditHostProfile: undefined;
   DeleteAccount: undefined;
   Studio: undefined;
-  NewListing: undefined;
   Listing: { experienceId: string };
-  EditListing: { experienceId: string };
+  /** Without an id, it makes a new listing. */
+  ListingForm: { experienceId?: string } | undefined;
   GuestList: { slotId: string };
   ReviewQueue: undefined;
   Review: { experienceId: string };
