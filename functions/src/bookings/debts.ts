@@ -1,6 +1,6 @@
-import * as logger from "firebase-functions/logger";
 import type { Debt } from "../../../domain/booking/books";
 import type { Backend } from "../platform/backend";
+import { logError } from "../platform/log";
 
 export const DEBTS = "processorDebts";
 
@@ -16,6 +16,6 @@ export async function payDebt(
     else await payments.cancelIntent(paymentIntentId);
     await db.collection(DEBTS).doc(id).delete();
   } catch (error) {
-    logger.error(`The processor is still owed ${kind} of ${paymentIntentId}`, error);
+    logError(`The processor is still owed ${kind} of ${paymentIntentId}`, error);
   }
 }

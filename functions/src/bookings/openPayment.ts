@@ -1,9 +1,9 @@
-import * as logger from "firebase-functions/logger";
 import { type Booking, statusAt } from "../../../domain/booking/booking";
 import type { PaymentReference } from "../../../domain/booking/contracts";
 import { attachIntent, bookingIn, release } from "../../../domain/booking/transitions";
 import { Refusal } from "../../../domain/refusal";
 import type { Backend } from "../platform/backend";
+import { logError } from "../platform/log";
 import type { PaymentProcessor } from "../providers/paymentProcessor";
 import { commitTransition } from "./commit";
 
@@ -35,7 +35,7 @@ async function withIntent(backend: Backend, booking: Booking): Promise<Booking> 
       currency: booking.currency,
     })
     .catch(async (error: unknown) => {
-      logger.error(`No payment could be opened for booking ${booking.id}`, error);
+      logError(`No payment could be opened for booking ${booking.id}`, error);
       await commitTransition(backend, booking, release);
       throw new Refusal(
         "unavailable",

@@ -1,9 +1,9 @@
 import type { Query } from "firebase-admin/firestore";
-import * as logger from "firebase-functions/logger";
 import type { Booking } from "../../../domain/booking/booking";
 import type { Debt } from "../../../domain/booking/books";
 import { catchUp } from "../../../domain/booking/transitions";
 import type { Backend } from "../platform/backend";
+import { logError } from "../platform/log";
 import { bookings, collectionOf, slots } from "../platform/collections";
 import { pagesOf } from "../platform/pages";
 import { callOffDate } from "./callOffDate";
@@ -39,7 +39,7 @@ async function visit<Model>(
     await Promise.all(
       page.map((found) =>
         handle(found.data(), found.id).catch((error) =>
-          logger.error(`The sweep skipped ${found.ref.path}`, error),
+          logError(`The sweep skipped ${found.ref.path}`, error),
         ),
       ),
     );

@@ -1,0 +1,1 @@
+export { error as logError } from "firebase-functions/logger";
