@@ -87,6 +87,157 @@ service cloud.firestore {
       }
     }
 
+    // A traveller's own lists, which the app edits through its outbox.
+    match /users/{userId} {
+      function isListingCopy(copy) {
+        return isText(copy.title, 1, 80)
+          && isCategory(copy.category)
+          && isText(copy.get('posterKey', ''), 0, 300);
+      }
+
+      match /{list}/{id} {
+        function isOwnList() {
+          return list in ['wishlist', 'itineraries', 'itineraryItems', 'readMarkers'];
+        }
+
+        allow read: if isOwnList() && isUser(userId);
+        allow delete: if isOwnList() && writesAs(userId);
+      }
+
+      match /wishlist/{id} {
+        function isValid(item) {
+          return item.keys().hasOnly([
+              'id', 'userId', 'experienceId', 'savedAt', 'title', 'category', 'posterKey',
+              'priceMinor', 'currency', 'durationMin'
+            ])
+            && isId(id) && item.id == id && item.experienceId == id && item.userId == userId
+            && item.savedAt is timestamp
+            && isListingCopy(item)
+            && isWhole(item.priceMinor, 0, 10000000000)
+            && item.currency.matches('[A-Z]{3}')
+            && isWhole(item.durationMin, 1, 10080);
+        }
+
+        allow create, update: if writesAs(userId) && isValid(request.resource.data);
+      }
+
+      match /itineraries/{id} {
+        function isValid(itinerary) {
+          return itinerary.keys().hasOnly(['id', 'userId', 'title', 'startDate', 'days'])
+            && isId(id) && itinerary.id == id && itinerary.userId == userId
+            && isText(itinerary.title, 1, 80)
+            && itinerary.startDate.matches('20[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+            && isWhole(itinerary.days, 1, 30);
+        }
+
+        allow create, update: if writesAs(userId) && isValid(request.resource.data);
+      }
+
+      match /itineraryItems/{id} {
+        function hasOnlyOwn(item, fields) {
+          return item.keys().hasOnly(
+            fields.concat(['id', 'itineraryId', 'dayIndex', 'position', 'note', 'sourceUrl'])
+          );
+        }
+
+        function isPlace(item) {
+          return hasOnlyOwn(item, ['placeName', 'placeLat', 'placeLon'])
+            && isText(item.placeName, 1, 200)
+            && isPosition(item.get('placeLat', 0), item.get('placeLon', 0));
+        }
+
+        function isListing(item) {
+          return hasOnlyOwn(item, [
+              'experienceId', 'title', 'category', 'posterKey', 'bookingId', 'startsAt', 'timeZone'
+            ])
+            && isId(item.experienceId)
+            && isListingCopy(item)
+            && (
+              !item.keys().hasAny(['bookingId', 'startsAt', 'timeZone'])
+              || (isText(item.bookingId, 1, 128) && item.startsAt is timestamp && isText(item.timeZone, 1, 64))
+            );
+        }
+
+        function isValid(item) {
+          return isId(id) && item.id == id && isId(item.itineraryId)
+            && existsAfter(/databases/$(database)/documents/users/$(userId)/itineraries/$(item.itineraryId))
+            && isWhole(item.dayIndex, 0, 29)
+            && item.position is int
+            && isText(item.get('note', ''), 0, 300)
+            && (!('sourceUrl' in item) || (isText(item.sourceUrl, 1, 2000) && item.sourceUrl.matches('https://.+')))
+            && ('placeName' in item ? isPlace(item) : isListing(item));
+        }
+
+        allow create, update: if writesAs(userId) && isValid(request.resource.data);
+      }
+
+      match /readMarkers/{id} {
+        allow create, update: if writesAs(userId)
+          && request.resource.data.keys().hasOnly(['id', 'readUntil'])
+          && isText(id, 1, 200) && request.resource.data.id == id
+          && request.resource.data.readUntil is timestamp;
+      }
+
+      match /private/receipts {
+        allow get: if isUser(userId);
+        allow create, update: if writesAs(userId)
+          && request.resource.data.keys().hasOnly(['editIds'])
+          && request.resource.data.editIds.size() <= 100
+          && isText(request.resource.data.editIds.join(''), 1, 3600);
+      }
+    }
+
+    match /conversations/{id} {
+      function isParty(thread) {
+        return isUser(thread.travellerId) || isUser(thread.hostId);
+      }
+
+      function isInThread() {
+        return isParty(get(/databases/$(database)/documents/conversations/$(id)).data);
+      }
+
+      // A traveller listens to a thread before its first message has created it.
+      function isNamedInId() {
+        return isUser(id.split('~')[1]);
+      }
+
+      // Also after the listing is withdrawn, since its tickets stay good.
+      function hostsPublished(hostId, listing) {
+        return listing.hostId == hostId
+          && (listing.status == 'approved' || 'approvedAt' in listing)
+          && exists(/databases/$(database)/documents/users/$(hostId));
+      }
+
+      function isValid(thread) {
+        return thread.keys().hasOnly([
+            'id', 'travellerId', 'hostId', 'experienceId', 'lastMessageAt',
+            'title', 'travellerName', 'hostName'
+          ])
+          && isId(thread.experienceId)
+          && id == thread.experienceId + '~' + thread.travellerId && thread.id == id
+          && thread.hostId != thread.travellerId
+          && hostsPublished(thread.hostId, experience(thread.experienceId))
+          && thread.lastMessageAt == request.time
+          && isText(thread.title, 1, 80)
+          && isText(thread.travellerName, 1, 60)
+          && isText(thread.hostName, 1, 60);
+      }
+
+      allow get: if isNamedInId();
+      allow read: if isParty(resource.data);
+      allow create: if writesAs(request.resource.data.travellerId) && isValid(request.resource.data);
+
+      match /messages/{messageId} {
+        allow read: if isNamedInId() || isInThread();
+        allow create: if writesAs(request.resource.data.senderId)
+          && isInThread()
+          && request.resource.data.keys().hasOnly(['clientId', 'senderId', 'text', 'sentAt'])
+          && isId(request.resource.data.clientId)
+          && isText(request.resource.data.text, 1, 1000)
+          && request.resource.data.sentAt == request.time;
+      }
+    }
+
     match /hostProfiles/{userId} {
       function isValid(profile) {
         return isText(profile.name, 1, 60)

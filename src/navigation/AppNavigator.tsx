@@ -8,6 +8,7 @@ import { useDeviceWatchers } from "../hooks/useDeviceWatchers";
 import { palette } from "../theme";
 import type { StackRoutes } from "../types/navigation";
 import { linking } from "./linking";
+import { OfflineSync } from "./OfflineSync";
 import { firstRunRoutes, signedInRoutes, signedOutRoutes } from "./routes";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -23,6 +24,7 @@ export function AppNavigator() {
 
   return (
     <AccountContext value={account}>
+      {account && <OfflineSync key={account.id} />}
       <NavigationContainer
         linking={linking}
         theme={theme}
