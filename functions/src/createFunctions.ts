@@ -6,13 +6,15 @@ import { feedFunctions } from "./feed";
 import { importFunctions } from "./imports";
 import { messageFunctions } from "./messages";
 import { moodFunctions } from "./mood";
-import { createBackend, type Providers } from "./platform/backend";
+import { type Backend, createBackend, type Providers } from "./platform/backend";
 import { signInFunctions } from "./signIn";
 
 /** Every deployed function by name. */
 export function createFunctions(providers: Providers) {
-  const backend = createBackend(providers);
+  return functionsOn(createBackend(providers));
+}
 
+export function functionsOn(backend: Backend) {
   return {
     ...signInFunctions(backend),
     ...accountFunctions(backend),
