@@ -1,7 +1,6 @@
-import { randomUUID } from "node:crypto";
-import { DAY } from "../../domain/time";
 import { wishlistItemFor } from "../../domain/trips/wishlist";
 import { collectionOf } from "../../functions/src/platform/collections";
+import { aPlan } from "./plans";
 
 export const ownList = ({ db }, user, list) => collectionOf(db, `users/${user.id}/${list}`);
 
@@ -21,28 +20,6 @@ export function addSaves(backend, user, experiences) {
     wishlistItemFor(each, user.id, backend.now() - index),
   );
   return addToOwnList(backend, user, "wishlist", items);
-}
-
-/** `days` holds each day's stops; a string is a place. */
-export function aPlan(user, days, fields = {}) {
-  const itinerary = {
-    id: randomUUID(),
-    userId: user.id,
-    title: "Long weekend",
-    startDate: new Date(Date.now() + DAY).toISOString().slice(0, 10),
-    days: days.length,
-    ...fields,
-  };
-  const items = days.flatMap((stops, dayIndex) =>
-    stops.map((stop, index) => ({
-      ...(typeof stop === "string" ? { placeName: stop } : stop),
-      id: randomUUID(),
-      itineraryId: itinerary.id,
-      dayIndex,
-      position: index * 1000,
-    })),
-  );
-  return { itinerary, items };
 }
 
 export async function addPlan(backend, user, days, fields = {}) {
