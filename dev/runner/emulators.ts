@@ -1,5 +1,5 @@
 import { create as httpClient } from "axios";
-import { existsSync } from "node:fs";
+import { copyFileSync, existsSync, watchFile } from "node:fs";
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import deployed from "../../firebase.json";
@@ -32,7 +32,7 @@ const control = httpClient({ proxy: false });
 function emulatorConfig({ host, dataDir, functionsDir }: EmulatorOptions) {
   const internal = (server: keyof Ports) => ({ host: LOOPBACK, port: portOf(server) });
   return {
-    firestore: { rules: path.join(ROOT, deployed.firestore.rules) },
+    firestore: { rules: deployed.firestore.rules },
     functions: functionsDir && {
       source: path.relative(dataDir, functionsDir),
       runtime: deployed.functions.runtime,
@@ -52,9 +52,18 @@ function emulatorConfig({ host, dataDir, functionsDir }: EmulatorOptions) {
   };
 }
 
+/** The CLI stops watching a file that git has replaced, so it gets a copy that is edited in place. */
+function mirrorRules(dataDir: string): void {
+  const source = path.join(ROOT, deployed.firestore.rules);
+  const copy = () => copyFileSync(source, path.join(dataDir, deployed.firestore.rules));
+  copy();
+  watchFile(source, (file) => file.isFile() && copy());
+}
+
 export async function startEmulators(options: EmulatorOptions): Promise<void> {
   const { dataDir, keepData, functionsDir } = options;
   await writeFile(path.join(dataDir, "firebase.json"), JSON.stringify(emulatorConfig(options)));
+  mirrorRules(dataDir);
 
   const saved = path.join(dataDir, "emulators");
   const flags = [
