@@ -1,11 +1,19 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, configure, fireEventAsync, renderAsync, screen } from "@testing-library/react-native";
+import {
+  act,
+  cleanupAsync,
+  configure,
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from "@testing-library/react-native";
 import { getAuth } from "firebase/auth";
 import { AppProviders } from "../../../src/AppProviders";
 import { AccountContext } from "../../../src/hooks/account/useAccount";
 import { createAppStore } from "../../../src/store";
 import { networkChanged } from "../../../src/store/connection";
+import { requests } from "../../../src/store/requests";
 import { signedIn } from "../../../src/store/session";
 import { anAccount } from "../../support/models";
 import { server } from "./server";
@@ -24,11 +32,21 @@ const standardServices = () => ({
   photonUrl: "https://photon.test",
 });
 
+const stores = [];
+
+// An unmounted screen's requests stay cached on timers that would outlive the test.
+afterEach(async () => {
+  await cleanupAsync();
+  for (const store of stores.splice(0)) store.dispatch(requests.util.resetApiState());
+  await new Promise(requestAnimationFrame);
+});
+
 async function emptyStore() {
   const { store, persistor } = createAppStore();
   await new Promise((rehydrated) => persistor.subscribe(rehydrated));
   // Nothing is saved, so nothing reaches the next test.
   persistor.pause();
+  stores.push(store);
   return store;
 }
 

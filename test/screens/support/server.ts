@@ -16,7 +16,11 @@ function settle(answer) {
   return answer instanceof Error ? Promise.reject(answer) : Promise.resolve(answer);
 }
 
-export const read = (path, otherwise) => settle(answerTo(path, otherwise));
+/** Each read gets a list of its own, since Redux freezes what it stores. */
+export async function read(path, otherwise) {
+  const answer = await settle(answerTo(path, otherwise));
+  return Array.isArray(answer) ? [...answer] : answer;
+}
 
 export function listen(key, otherwise, { onData, onError }) {
   function report() {
