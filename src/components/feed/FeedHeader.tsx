@@ -37,7 +37,7 @@ export function FeedHeader({
             role="button"
             aria-label={t("feed.changeDestination", { destination })}
             onPress={onChooseCity}
-            className="min-h-11 shrink flex-row items-center gap-1.5 rounded-full border border-card/20 bg-night/50 px-4 active:opacity-70"
+            className="min-h-11 shrink flex-row items-center gap-1.5 rounded-full bg-muted/70 px-4 active:opacity-70"
           >
             <Icon name="map-pin" size={15} color="card" />
             <Text variant="strong" color="card" numberOfLines={1} className="shrink">

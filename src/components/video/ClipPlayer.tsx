@@ -1,3 +1,4 @@
+import { useEventListener } from "expo";
 import { VideoView } from "expo-video";
 import { type PropsWithChildren, useEffect, useEffectEvent, useReducer, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -66,7 +67,9 @@ function LiveClip({ of, url, playback, presence, onRetry, children }: LiveClipPr
     isMuted: playback.isMuted || presence !== "current",
     onSoundRefused: () => playback.setMuted(true),
   });
-  const health = useClipHealth(view.player, url);
+  const health = useClipHealth(view.player);
+  // iOS reports a first frame when its view turns ready, and a recycled view may have stayed so.
+  useEventListener(view.player, "playingChange", ({ isPlaying }) => isPlaying && markDrawn());
 
   const retryIfStuck = useEffectEvent(() => health !== "fine" && onRetry());
   useEffect(() => {

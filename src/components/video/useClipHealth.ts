@@ -1,24 +1,18 @@
 import { useEventListener } from "expo";
-import type { VideoPlayer, VideoPlayerStatus } from "expo-video";
-import { useEffect, useState } from "react";
+import type { VideoPlayer } from "expo-video";
+import { useState } from "react";
+import { useHasLasted } from "../../utils/useHasLasted";
 
 /** A shorter wait, such as the one where a clip loops, isn't worth showing. */
 const PATIENCE = 600;
 
-/** How the clip at `url` is doing. A player is recycled, so news of its earlier clips is ignored. */
-export function useClipHealth(player: VideoPlayer, url: string): "fine" | "stalled" | "failed" {
-  const [news, setNews] = useState<{ url: string; status: VideoPlayerStatus | "stalled" }>();
-  useEventListener(player, "statusChange", ({ status }) => setNews({ url, status }));
+export function useClipHealth(player: VideoPlayer): "fine" | "stalled" | "failed" {
+  // Not `useEvent`, which would carry one player's last status over to the next.
+  const [news, setNews] = useState({ player, status: player.status });
+  useEventListener(player, "statusChange", ({ status }) => setNews({ player, status }));
+  const { status } = news.player === player ? news : player;
 
-  const status = news?.url === url ? news.status : "loading";
-  useEffect(() => {
-    if (status !== "loading") return;
-    const timer = setTimeout(() => {
-      setNews({ url, status: player.status === "readyToPlay" ? player.status : "stalled" });
-    }, PATIENCE);
-    return () => clearTimeout(timer);
-  }, [player, url, status]);
-
+  const isStalled = useHasLasted(status === "idle" || status === "loading", PATIENCE);
   if (status === "error") return "failed";
-  return status === "stalled" ? status : "fine";
+  return isStalled ? "stalled" : "fine";
 }

@@ -20,6 +20,8 @@ function obey(player: VideoPlayer, mode: PlayerMode, isMuted: boolean) {
 export function usePlayer({ url, mode, isMuted }: PlayerOrders) {
   const player = useVideoPlayer(null, (created) => {
     created.loop = true;
+    // By default iOS stops the traveller's own music, even for a muted clip.
+    created.audioMixingMode = "auto";
   });
   const [loadedUrl, setLoadedUrl] = useState<string>();
 

@@ -5,12 +5,12 @@ import { liveExperience } from "../../api/experiences";
 import { experienceLink } from "../../device/links";
 import { useAppDispatch } from "../../store";
 import { snapshotArrived } from "../../store/snapshots";
+import type { ExperienceActions } from "../../types/experienceActions";
 import { useAccount } from "../account/useAccount";
 import { useSaved } from "../trips/useSaved";
 import { useShareLink } from "../useShareLink";
 
-/** What the feed and Detail both let a traveller do with an experience. */
-export function useExperienceActions(experience: Experience) {
+export function useExperienceActions(experience: Experience): ExperienceActions {
   const { id: experienceId, hostId, title } = experience;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,6 +34,8 @@ export function useExperienceActions(experience: Experience) {
       handOver();
       navigation.navigate("Booking", { experienceId, ...(slotId && { slotId }) });
     },
+    openHost: () => navigation.navigate("HostProfile", { hostId }),
+    messageHost: () => navigation.navigate("Thread", { experienceId }),
     share: () => shareLink(t("experience.shareText", { title }), experienceLink(experienceId)),
   };
 }

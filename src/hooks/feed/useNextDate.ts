@@ -1,8 +1,8 @@
-import { useEffect, useState } from "react";
 import type { Experience } from "../../../domain/catalogue/experience";
 import { isOpen } from "../../../domain/catalogue/slot";
 import { formatDay, wallClock } from "../../../domain/time";
 import { liveUpcomingSlots } from "../../api/experiences";
+import { useHasLasted } from "../../utils/useHasLasted";
 import { describeDay } from "../../utils/wording";
 import { useLive, useStored } from "../useLive";
 import { useNow } from "../useNow";
@@ -13,15 +13,8 @@ const GLANCE = 400;
 /** "tonight 21:30". Following the slots here also lets Book open filled in. */
 export function useNextDate({ id, timeZone }: Experience, isWatched: boolean): string | undefined {
   const now = useNow();
-  const [lingeredOn, setLingeredOn] = useState<string>();
-  useEffect(() => {
-    if (!isWatched) return;
-    const timer = setTimeout(() => setLingeredOn(id), GLANCE);
-    return () => clearTimeout(timer);
-  }, [id, isWatched]);
-
   const slots = liveUpcomingSlots(id, now);
-  useLive(isWatched && lingeredOn === id ? slots : null);
+  useLive(useHasLasted(isWatched, GLANCE) ? slots : null);
   const next = useStored(slots)?.find((slot) => isOpen(slot, now));
   if (!next) return undefined;
 

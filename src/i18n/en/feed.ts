@@ -3,6 +3,7 @@ export const feed = {
   allCategories: "All",
   changeDestination: "{{destination}}, change city",
   openDetails: "{{title}}, details",
+  openHost: "{{host}}, host profile",
   hostAndNext: "{{host}} · next {{when}}",
   empty: "No adventures here yet. Try another city.",
   emptyCategory: "Nothing under {{category}} here yet",

@@ -2,6 +2,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Experience } from "../../../domain/catalogue/experience";
 import { liveUpcomingSlots } from "../../api/experiences";
+import { liveHostProfile } from "../../api/hosts";
+import { OfferBanner } from "../../components/coupons/OfferBanner";
 import { CategoryBadge } from "../../components/experience/CategoryBadge";
 import { ExperienceFacts } from "../../components/experience/ExperienceFacts";
 import { HeroPage } from "../../components/experience/HeroPage";
@@ -20,11 +22,13 @@ import {
   Section,
   Text,
 } from "../../components/ui";
+import { useOffer } from "../../hooks/booking/useOffer";
 import { useExperienceActions } from "../../hooks/feed/useExperienceActions";
 import { useMeetingPoint } from "../../hooks/feed/useMeetingPoint";
 import { useLive } from "../../hooks/useLive";
 import { useNow } from "../../hooks/useNow";
 import { usePlayback } from "../../hooks/usePlayback";
+import { PlanningButtons } from "./PlanningButtons";
 
 export function ExperienceDetail({ experience }: { experience: Experience }) {
   const { t } = useTranslation();
@@ -33,6 +37,8 @@ export function ExperienceDetail({ experience }: { experience: Experience }) {
   const actions = useExperienceActions(experience);
   const meetingPoint = useMeetingPoint(experience);
   const slots = useLive(liveUpcomingSlots(experience.id, now));
+  const host = useLive(liveHostProfile(experience.hostId));
+  const { offerPrice, banner } = useOffer();
   const isListed = experience.status === "approved";
   const canBook = isListed && !actions.isOwn;
 
@@ -65,7 +71,9 @@ export function ExperienceDetail({ experience }: { experience: Experience }) {
               message={t(isListed ? "experience.yours" : "experience.notListed")}
             />
           )}
+          {canBook && banner && <OfferBanner {...banner} />}
           <Text selectable>{experience.description}</Text>
+          {isListed && <PlanningButtons experience={experience} actions={actions} />}
         </View>
         <ExperienceFacts experience={experience} />
         <Section title={t("experience.dates")}>
@@ -94,12 +102,12 @@ export function ExperienceDetail({ experience }: { experience: Experience }) {
           </Card>
         </Section>
         <Section title={t("experience.host")}>
-          <HostCard experience={experience} />
+          <HostCard experience={experience} profile={host.data} onPress={actions.openHost} />
         </Section>
       </HeroPage>
       <ScreenFooter>
         <View className="flex-row items-center gap-3">
-          <PriceTag of={experience} />
+          <PriceTag of={experience} offerMinor={offerPrice(experience)} />
           {canBook && (
             <Button label={t("experience.book")} onPress={actions.book} className="w-2/5" />
           )}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { Category } from "../../../domain/catalogue/experience";
-import type { Position } from "../../../domain/distance";
+import type { Category, Experience } from "../../../domain/catalogue/experience";
+import { distanceKm, type Position } from "../../../domain/distance";
 import { FeedEnding } from "../../components/feed/FeedEnding";
 import { Pager } from "../../components/feed/Pager";
 import { Loadable } from "../../components/ui";
@@ -15,6 +15,7 @@ interface FeedPagesProps {
   category?: Category;
   playback: Playback;
   takesKeys: boolean;
+  offerPrice(experience: Experience): number | undefined;
   onChooseCity(): void;
   onShowAll(): void;
 }
@@ -25,6 +26,7 @@ export function FeedPages({
   category,
   playback,
   takesKeys,
+  offerPrice,
   ...waysOn
 }: FeedPagesProps) {
   const { t } = useTranslation();
@@ -37,7 +39,13 @@ export function FeedPages({
   function renderPage(page: number, presence: Presence) {
     const experience = items[page];
     return experience ? (
-      <FeedItem experience={experience} presence={presence} playback={playback} />
+      <FeedItem
+        experience={experience}
+        distanceKm={distanceKm(destination, experience)}
+        offerMinor={offerPrice(experience)}
+        presence={presence}
+        playback={playback}
+      />
     ) : (
       <View className="flex-1 pt-24">
         <Loadable isDark remote={ending}>

@@ -3,8 +3,10 @@ import { useState } from "react";
 import { View } from "react-native";
 import type { Category } from "../../../domain/catalogue/experience";
 import { cellOf } from "../../../domain/feed/cells";
+import { OfferBanner } from "../../components/coupons/OfferBanner";
 import { FeedHeader } from "../../components/feed/FeedHeader";
 import { useDestination } from "../../hooks/account/useDestination";
+import { useOffer } from "../../hooks/booking/useOffer";
 import { usePlayback } from "../../hooks/usePlayback";
 import { DestinationSheet } from "./DestinationSheet";
 import { FeedPages } from "./FeedPages";
@@ -12,6 +14,7 @@ import { FeedPages } from "./FeedPages";
 export function FeedScreen() {
   const destination = useDestination();
   const playback = usePlayback();
+  const { offerPrice, banner } = useOffer();
   const [category, setCategory] = useState<Category>();
   const [isChoosingCity, setIsChoosingCity] = useState(false);
   const chooseCity = () => setIsChoosingCity(true);
@@ -25,6 +28,7 @@ export function FeedScreen() {
         destination={destination}
         category={category}
         playback={playback}
+        offerPrice={offerPrice}
         takesKeys={playback.isActive && !isChoosingCity}
         onChooseCity={chooseCity}
         onShowAll={() => setCategory(undefined)}
@@ -35,7 +39,9 @@ export function FeedScreen() {
         playback={playback}
         onChooseCity={chooseCity}
         onCategory={setCategory}
-      />
+      >
+        {banner && <OfferBanner {...banner} />}
+      </FeedHeader>
       {isChoosingCity && <DestinationSheet onClose={() => setIsChoosingCity(false)} />}
     </View>
   );
