@@ -14,7 +14,7 @@ export interface FeedCell {
   entries: Record<string, string>;
 }
 
-/** An entry takes at most 127 bytes of a document's 1 MiB, which leaves room for 250 more. */
+/** An entry takes at most 129 bytes of a document's 1 MiB, which leaves room for 100 that race in. */
 export const MAX_CELL_ENTRIES = 8000;
 
 export function packEntry({ lat, lon, category }: FeedEntry): string {
@@ -35,6 +35,11 @@ export function groupIntoCells(entries: FeedEntry[]): Map<string, FeedCell> {
     const cell = cells.get(cellId) ?? { entries: {} };
     cell.entries[entry.id] = packEntry(entry);
     cells.set(cellId, cell);
+  }
+  for (const [cellId, cell] of cells) {
+    if (Object.keys(cell.entries).length > MAX_CELL_ENTRIES) {
+      throw new RangeError(`Cell ${cellId} has more than ${MAX_CELL_ENTRIES} experiences.`);
+    }
   }
   return cells;
 }
