@@ -58,7 +58,7 @@ it("finds every problem at once", () => {
 });
 
 it("knows the terms before the code is typed", () => {
-  expect(read({ code: "" }).terms).toMatchObject({ value: 20, perUserLimit: 1 });
+  expect(read({ code: "" }).preview.terms).toMatchObject({ value: 20, perUserLimit: 1 });
 });
 
 it("copies a campaign's terms and limits under a new code", () => {

@@ -99,12 +99,15 @@ export function readDraft(draft: CouponDraft, requestId: string) {
     budgetMinor: draft.budgetMinor,
   };
   const fields = { ...draft, ...counts, requestId };
-  const terms = read(newTerms, fields, amounts, currency).input;
+  const { input: terms, problems } = read(newTerms, fields, amounts, currency);
   const perUserLimit = (!draft.isBatch && counts.perUserLimit) || 1;
   return {
     ...read(draft.isBatch ? newBatch : newCoupon, fields, amounts, currency),
-    /** Known as soon as the terms are valid, even while the code or a limit isn't. */
-    terms: terms && { ...terms, perUserLimit },
+    /** `terms` is set once its own fields are valid, even if `code` or a limit is invalid. */
+    preview: {
+      terms: terms && { ...terms, perUserLimit },
+      problem: draft.value ? Object.values(problems)[0] : undefined,
+    },
   };
 }
 

@@ -1,3 +1,4 @@
+import { DELETED_USER_ID } from "../../../domain/accounts/deletion";
 import * as contracts from "../../../domain/couponConsole/contracts";
 import { checkEdit } from "../../../domain/couponConsole/editRules";
 import { usesAmong } from "../../../domain/couponConsole/report";
@@ -63,7 +64,7 @@ async function mostUsesByOneTraveller({ db, now }: Backend, campaignId: string):
   for await (const page of pagesOf(bookingsWith(db, campaignId))) {
     for (const booking of page.map((document) => document.data())) {
       const [use] = usesAmong([booking], now());
-      if (!booking.userId || !use || use.state === "refunded") continue;
+      if (booking.userId === DELETED_USER_ID || !use || use.state === "refunded") continue;
       const count = (counts.get(booking.userId) ?? 0) + 1;
       counts.set(booking.userId, count);
       most = Math.max(most, count);

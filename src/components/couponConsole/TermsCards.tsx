@@ -56,14 +56,20 @@ export function CampaignHero({ report }: { report: CampaignReport }) {
   );
 }
 
+interface TermsPreviewProps {
+  terms?: NewTerms & { perUserLimit: number };
+  /** The first validation error, shown while `terms` is undefined. */
+  problem?: string;
+}
+
 /** A draft's terms in the words that travellers will read, with an example price. */
-export function TermsPreview({ terms }: { terms?: NewTerms & { perUserLimit: number } }) {
+export function TermsPreview({ terms, problem }: TermsPreviewProps) {
   const { t } = useTranslation();
   if (!terms) {
     return (
       <VioletCard className="min-h-[88px] justify-center px-4 py-3">
         <Text variant="small" color="card">
-          {t("couponConsole.form.previewPending")}
+          {problem ?? t("couponConsole.form.previewPending")}
         </Text>
       </VioletCard>
     );

@@ -50,7 +50,7 @@ export function UsesChart({ report, now }: { report: CampaignReport; now: Instan
               color="muted"
               numberOfLines={1}
               adjustsFontSizeToFit
-              className="-mx-1 text-center"
+              className="text-center"
             >
               {uses}
             </Text>

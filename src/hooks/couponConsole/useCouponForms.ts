@@ -104,7 +104,7 @@ export function useNewCouponForm(
     ({ code }) => onCreated(code),
   );
   const draft = { ...opening, ...useWatch({ control: form.control }) };
-  return { ...form, draft, terms: readDraft(draft, requestId).terms };
+  return { ...form, draft, preview: readDraft(draft, requestId).preview };
 }
 
 export function useEditCouponForm(campaign: CampaignSummary, onSaved: () => void) {

@@ -5,13 +5,13 @@ import { formatMoneyShort } from "../../../domain/money";
 import { consoleRequests } from "../../store/couponConsole";
 import { type Choice, searchChoices } from "../../utils/choices";
 import { usePaged } from "../usePaged";
+import { useRequest } from "../useRequest";
 
-/** Those of the ids that are still listed. Until they have loaded, there are none. */
-export function useExperiencesById(ids: string[]): Experience[] {
-  const { data = [] } = consoleRequests.coveredExperiences.useQuery(
-    ids.slice(0, CAMPAIGN_LIMITS.experiences),
-  );
-  return data.filter(({ id }) => ids.includes(id));
+/** Fetches the experiences in `ids` whose status is "approved". */
+export function useExperiencesById(ids: string[]) {
+  const limitedIds = ids.slice(0, CAMPAIGN_LIMITS.experiences);
+  const query = consoleRequests.coveredExperiences.useQuery(limitedIds);
+  return useRequest(query);
 }
 
 /** Finds experiences by title, host, place or a pasted link. Those already chosen come first. */
@@ -30,10 +30,15 @@ export function useExperienceSearch(
   const others = catalogue.data?.filter(
     (experience) => isEligible(experience) && !pinned.some(({ id }) => id === experience.id),
   );
-  const data = linkedId
-    ? linked.filter(isEligible).map(asChoice)
-    : others && searchChoices([...pinned, ...others].map(asChoice), text);
-  return { text, onChangeText, matches: { ...catalogue, data } };
+  const matches = linkedId
+    ? {
+        ...catalogue,
+        ...linked,
+        hasMore: false,
+        data: linked.data?.filter(isEligible).map(asChoice),
+      }
+    : { ...catalogue, data: others && searchChoices([...pinned, ...others].map(asChoice), text) };
+  return { text, onChangeText, matches };
 }
 
 function asChoice({ id, title, priceMinor, currency, hostName, address }: Experience): Choice {

@@ -38,21 +38,32 @@ export function ExperiencesField({
   ...frame
 }: ExperiencesFieldProps) {
   const { t } = useTranslation("translation", { keyPrefix: "couponConsole.picker" });
-  const chosen = useExperiencesById(value);
+  const chosen = useExperiencesById(value).data ?? [];
   const misfit = chosen.find((experience) => !isEligible(experience));
   const summary = (value.length === 1 && chosen[0]?.title) || t("chosen", { count: value.length });
+
+  function selectExperiences(ids: string[], close: () => void) {
+    if (isSingle) close();
+    onChange(isSingle ? ids.slice(-1) : ids);
+  }
 
   return (
     <>
       <SheetField shown={value.length > 0 ? summary : whenNone} {...frame}>
         {(close) => (
-          <ExperienceSearch
-            {...{ value, chosen, isEligible }}
-            onChange={(ids) => {
-              if (isSingle) close();
-              onChange(isSingle ? ids.slice(-1) : ids);
-            }}
-          />
+          <>
+            {isSingle && whenNone && value.length > 0 ? (
+              <Button
+                label={whenNone}
+                variant="outline"
+                onPress={() => selectExperiences([], close)}
+              />
+            ) : null}
+            <ExperienceSearch
+              {...{ value, chosen, isEligible }}
+              onChange={(ids) => selectExperiences(ids, close)}
+            />
+          </>
         )}
       </SheetField>
       <Notice

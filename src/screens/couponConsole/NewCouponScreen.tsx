@@ -47,10 +47,10 @@ function FormLike({ campaignId, onCreated }: NewCouponFormProps & { campaignId: 
 
 function NewCouponForm({ like, onCreated }: NewCouponFormProps) {
   const { t } = useTranslation();
-  const { submission, terms, ...form } = useNewCouponForm(like, onCreated);
+  const { submission, preview: previewProps, ...form } = useNewCouponForm(like, onCreated);
   const { height, fontScale } = useWindowDimensions();
   const isPinned = height / fontScale >= ROOM_TO_PIN;
-  const preview = <TermsPreview terms={terms} />;
+  const preview = <TermsPreview {...previewProps} />;
 
   return (
     <>

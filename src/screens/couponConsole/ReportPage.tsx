@@ -23,6 +23,7 @@ import { useNow } from "../../hooks/useNow";
 import type { Failure } from "../../types/remote";
 import { describeDateAndTime } from "../../utils/campaignWording";
 import { describeZone } from "../../utils/wording";
+import { CoveredExperiences } from "./CoveredExperiences";
 
 export interface ReportProps {
   report: CampaignReport;
@@ -69,6 +70,7 @@ export function ReportPage({
         <TotalsByCurrency totals={report.totals} />
         {budget && terms.currency ? <BudgetCard budget={budget} currency={terms.currency} /> : null}
         <Activity report={report} />
+        {terms.experienceIds?.length ? <CoveredExperiences ids={terms.experienceIds} /> : null}
         {children}
         <Card>
           <FactRow
