@@ -1,16 +1,15 @@
 import { z } from "zod";
 import type { Booking } from "../booking/booking";
 import { contract } from "../contract";
-import { calendarDay, documentId, requiredText } from "../fields";
+import { calendarDay, documentId, requiredText, wholeNumber } from "../fields";
 import { type Day, shiftDay } from "../time";
-import { countOf } from "./listing";
 import { MAX_CAPACITY } from "./slot";
 
 export const DATE_LIMITS = { weeks: 26, upcoming: 120, yearsAhead: 2, reason: 300 } as const;
 
 export const GUESTS_A_PAGE = 25;
 
-export const capacity = countOf("seats", 1, MAX_CAPACITY);
+export const capacity = wholeNumber(1, MAX_CAPACITY);
 
 export const callOffReason = requiredText(DATE_LIMITS.reason, "Tell your guests why.");
 
@@ -19,7 +18,7 @@ export const datePlan = z.object({
   day: calendarDay,
   time: z.iso.time({ precision: -1, error: "Use a time such as 21:00." }),
   capacity,
-  weeks: countOf("weeks", 1, DATE_LIMITS.weeks),
+  weeks: wholeNumber(1, DATE_LIMITS.weeks),
 });
 
 export type DatePlan = z.infer<typeof datePlan>;

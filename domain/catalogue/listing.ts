@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { contract } from "../contract";
-import { latitude, longitude, requiredText, timeZoneName } from "../fields";
+import { latitude, longitude, requiredText, timeZoneName, wholeNumber } from "../fields";
 import { amountMinor, currencyCode } from "../money";
 import {
   type Experience,
@@ -11,11 +11,6 @@ import {
 
 export const category = z.enum(EXPERIENCE_CATEGORIES, "Choose a category.");
 
-export function countOf(things: string, least: number, most: number) {
-  const problem = `Type a whole number of ${things}, from ${least} to ${most.toLocaleString("en-US")}.`;
-  return z.int(problem).min(least, problem).max(most, problem);
-}
-
 /** What a host says about an experience. The form and the curator's approval both check it. */
 export const listingContent = z.object({
   title: requiredText(LIMITS.title, "Give it a title."),
@@ -23,7 +18,7 @@ export const listingContent = z.object({
   category,
   priceMinor: amountMinor,
   currency: currencyCode,
-  durationMin: countOf("minutes", 1, LIMITS.durationMin),
+  durationMin: wholeNumber(1, LIMITS.durationMin),
   address: requiredText(LIMITS.address, "Choose where guests meet you."),
   lat: latitude,
   lon: longitude,
@@ -32,7 +27,7 @@ export const listingContent = z.object({
     .array(z.string().regex(/^[a-z]{2}$/))
     .min(1, "Choose at least one language.")
     .max(LIMITS.languages, `Choose at most ${LIMITS.languages} languages.`),
-  cancelHoursBefore: countOf("hours", 0, LIMITS.cancelHoursBefore),
+  cancelHoursBefore: wholeNumber(0, LIMITS.cancelHoursBefore),
 });
 
 export type ListingContent = z.infer<typeof listingContent>;

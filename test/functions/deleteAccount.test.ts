@@ -4,11 +4,14 @@ import { experienceStop } from "../../domain/trips/stops";
 import { wishlistItemFor } from "../../domain/trips/wishlist";
 import { deleteAccount, finishDeletions } from "../../functions/src/accounts/deleteAccount";
 import { becomeHost } from "../../functions/src/accounts/roles";
+import { logError } from "../../functions/src/platform/log";
 import { addHost, addListing } from "../support/hosting";
 import { anAccount } from "../support/models";
 import { addAccount, addCoupon, addSlot } from "../support/records";
 import { openShop } from "../support/shop";
 import { tracesOf } from "../support/traces";
+
+jest.mock("../../functions/src/platform/log", () => ({ logError: jest.fn() }));
 
 let shop, removeAllOf, host, traveller, listing, coupon;
 
@@ -171,6 +174,7 @@ test.each([
   removeAllOf.mockRejectedValueOnce(outage);
 
   await expect(shop.call(deleteAccount, person)).rejects.toThrow("we keep trying");
+  expect(logError).toHaveBeenCalledWith(expect.not.stringContaining(host.id), outage);
   await expect(shop.call(becomeHost, person)).rejects.toMatchObject({ reason: "signed-out" });
 
   shop.advance(30 * MINUTE);

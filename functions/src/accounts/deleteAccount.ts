@@ -1,10 +1,10 @@
 import { FieldValue } from "firebase-admin/firestore";
-import * as logger from "firebase-functions/logger";
 import * as contracts from "../../../domain/accounts/deletion";
 import { Refusal } from "../../../domain/refusal";
 import type { Backend } from "../platform/backend";
 import { deletionMarker } from "../platform/collections";
 import { endpoint } from "../platform/endpoint";
+import { logError } from "../platform/log";
 import { erasePerson } from "./erasePerson";
 
 // The marker closes the account to rules and callables. It names the person only while there is
@@ -41,7 +41,7 @@ async function tryToFinish(backend: Backend, userId: string): Promise<boolean> {
     await marker.update({ erasing: FieldValue.delete() });
     return true;
   } catch (error) {
-    logger.error(`The deletion at ${marker.path} is unfinished`, error);
+    logError(`Account deletion failed for marker ${marker.path}`, error);
     return false;
   }
 }

@@ -30,7 +30,7 @@ export function VideoField({ gallery, chosen, posterKey, error }: VideoFieldProp
           <Icon name="film" size={24} color="action" />
           {still ? (
             <Image
-              alt={t("studio.video.thumbnail")}
+              accessibilityLabel={t("studio.video.thumbnail")}
               source={still}
               style={StyleSheet.absoluteFill}
             />
