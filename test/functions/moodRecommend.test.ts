@@ -95,6 +95,13 @@ test("travellers' and hosts' words reach the model as data", async () => {
   expect(JSON.parse(data.content)).toMatchObject({ prompt, experiences: [{ title }] });
 });
 
+test("an experience indexed after one call is offered in the next call", async () => {
+  await addListed(backend, [{}]);
+  await ask({ mood: "rave" });
+  const [rave] = await addListed(backend, [{ tags: ["rave"] }]);
+  expect((await ask({ mood: "rave" })).recommendedIds).toEqual([rave.id]);
+});
+
 test("invented and repeated ids are dropped", async () => {
   const listed = await addListed(backend, times(2, { tags: ["chill"] }));
   const { source, recommendedIds } = await ask({ mood: "chill", prompt: "[model:invent]" });

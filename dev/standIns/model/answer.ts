@@ -45,13 +45,14 @@ export function answerTo(briefing: Briefing): { sentences: string; ids: string[]
   function fit({ title, category, tags }: Summary): number {
     const terms = termsOf([title, category, ...tags].join(" "));
     const moodFit = mood ? countShared([...termsOf(mood), ...moodTerms(mood)], terms) : 0;
-    return 3 * countShared(typed, terms) + moodFit;
+    return 2 * countShared(typed, terms) + moodFit;
   }
 
   const fitting = experiences.filter((summary) => fit(summary) > 0);
   const picks = (fitting.length > 0 ? fitting : experiences)
-    .toSorted((a, b) => (isThrifty ? amountOf(a) - amountOf(b) : fit(b) - fit(a)))
+    .toSorted((a, b) => fit(b) - fit(a))
     .slice(0, maxPicks);
+  if (isThrifty) picks.sort((a, b) => amountOf(a) - amountOf(b));
 
   const onTarget = mood ? VOICES[mood].opener : "Oddly specific. I like it.";
   const opener =

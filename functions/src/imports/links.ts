@@ -1,4 +1,5 @@
 import type { SocialPlatform } from "../../../domain/imports/socialImport";
+import { STOP_LIMITS } from "../../../domain/trips/stops";
 
 /** An HTTPS address on one of the platforms' own hosts. Nothing else is ever requested. */
 export interface SocialLink {
@@ -17,6 +18,7 @@ export function toSocialLink(address: string, base?: URL): SocialLink | undefine
   const url = new URL(address, base);
   if (!/^https?:$/.test(url.protocol) || url.username || url.password || url.port) return undefined;
   url.protocol = "https:";
+  if ((url.origin + url.pathname).length > STOP_LIMITS.sourceUrl) return undefined;
   const [, platform] = DOMAINS.find(([domain]) => `.${url.hostname}`.endsWith(`.${domain}`)) ?? [];
   return platform && { platform, url };
 }

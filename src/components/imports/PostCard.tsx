@@ -24,7 +24,7 @@ export function PostCard({ post }: { post: SocialPost }) {
         <Icon name={icon} size={28} color="card" />
         {post.thumbnailUrl && !hasExpired ? (
           <Image
-            alt={t("imports.thumbnail")}
+            accessibilityLabel={t("imports.thumbnail")}
             source={post.thumbnailUrl}
             style={StyleSheet.absoluteFill}
             onError={() => setHasExpired(true)}

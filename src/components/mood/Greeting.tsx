@@ -1,18 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Badge, Gradient, Icon, Text } from "../ui";
+import { Gradient, Icon, Text } from "../ui";
 
-/** Opens the conversation, and says where Bored AI is looking. */
-export function Greeting({ place }: { place: string }) {
+export function Greeting() {
   const { t } = useTranslation();
   return (
     <View className="gap-2 overflow-hidden rounded-card bg-dusk p-5">
       <Gradient name="violet" />
-      <View className="flex-row flex-wrap items-center justify-between gap-2 pb-1">
-        <View className="h-12 w-12 items-center justify-center rounded-full bg-highlight">
-          <Icon name="zap" size={22} />
-        </View>
-        <Badge tone="glass" icon="map-pin" label={place} />
+      <View className="mb-1 h-12 w-12 items-center justify-center rounded-full bg-highlight">
+        <Icon name="zap" size={22} />
       </View>
       <Text variant="title" color="card">
         {t("mood.chat.headline")}

@@ -3,18 +3,15 @@ import type { ImportPreview } from "../../../domain/imports/socialImport";
 import type { Place } from "../../../domain/places";
 import { useImportMatchesQuery } from "../../store/imports";
 import { useDestination } from "../account/useDestination";
-import { usePlaceSearch } from "../usePlaceSearch";
 import { useRequest } from "../useRequest";
 
 /** A place that was typed and not found has only its name. */
-type ChosenPlace = Partial<Place> & { name: string };
+export type ChosenPlace = Partial<Place> & { name: string };
 
 /** Where a post is, starting from the server's guess, and the experiences that match it. */
 export function usePostPlace(post: ImportPreview) {
   const destination = useDestination();
   const [place, setPlace] = useState<ChosenPlace | undefined>(post.place);
-  const [isChanging, setIsChanging] = useState(false);
-  const search = usePlaceSearch({ near: destination });
 
   const matches = useRequest(
     useImportMatchesQuery({
@@ -25,10 +22,5 @@ export function usePostPlace(post: ImportPreview) {
     }),
   );
 
-  function choose(chosen: ChosenPlace) {
-    setPlace(chosen);
-    setIsChanging(false);
-  }
-
-  return { place, isChanging, change: () => setIsChanging(true), choose, search, matches };
+  return { place, setPlace, matches };
 }

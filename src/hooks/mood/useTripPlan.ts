@@ -1,7 +1,5 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { format } from "date-fns/format";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { type Mood, moodName } from "../../../domain/mood/recommendation";
 import { type TripDraft, type TripWish, tripWish } from "../../../domain/mood/tripPlan";
@@ -13,7 +11,7 @@ import type { DraftDay, WithCards } from "../../types/mood";
 import { describeZone } from "../../utils/wording";
 import { useDestination } from "../account/useDestination";
 import { usePlanner } from "../trips/usePlanner";
-import { useAction } from "../useAction";
+import { useActionForm } from "../useActionForm";
 import { useNow } from "../useNow";
 
 interface Draft {
@@ -41,17 +39,10 @@ export function useTripPlan(suggestedMood: Mood | undefined) {
   const today = format(useNow(), "yyyy-MM-dd");
   const [draft, setDraft] = useState<Draft>();
 
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(tripWish),
-    // The suggestion can come from a link, where it could be anything.
-    defaultValues: {
-      startDate: shiftDay(today, 1),
-      days: 3,
-      mood: moodName.catch("curious").parse(suggestedMood),
-    },
-  });
-
-  const drafting = useAction(async (wish: TripWish) => {
+  // `suggestedMood` can come from a deep link, so it is unvalidated input.
+  const mood = moodName.catch("curious").parse(suggestedMood);
+  const defaultValues = { startDate: shiftDay(today, 1), days: 3, mood };
+  const form = useActionForm(tripWish, defaultValues, async (wish) => {
     const answer = await draftTrip({ ...wish, lat, lon });
     setDraft({ wish, answer, days: intoDays(wish, answer) });
   });
@@ -69,14 +60,5 @@ export function useTripPlan(suggestedMood: Mood | undefined) {
     return saveItinerary({ ...wish, title: title.slice(0, ITINERARY_LIMITS.title) }, stops);
   }
 
-  return {
-    control,
-    today,
-    submit: handleSubmit((wish) => drafting.run(wish)),
-    isBusy: drafting.isBusy,
-    failure: drafting.failure,
-    draft,
-    discard: () => setDraft(undefined),
-    save,
-  };
+  return { ...form, today, draft, discard: () => setDraft(undefined), save };
 }

@@ -9,6 +9,7 @@ export const mood = {
     curious: "Curious",
   },
   stockReplies: STOCK_REPLIES,
+  destination: "Your destination",
   chat: {
     headline: "Bored? How tragic.",
     invitation: "Give me a mood and I'll find you something worth putting shoes on for.",
@@ -17,7 +18,6 @@ export const mood = {
   },
   plan: {
     title: "Plan my trip",
-    destination: "Your destination",
     startDate: "Start date",
     days: "Days",
     mood: "Mood",

@@ -6,12 +6,12 @@ import type { ImportPreview } from "../../../domain/imports/socialImport";
 import { placeStop } from "../../../domain/trips/stops";
 import { ExperienceList } from "../../components/cards/ExperienceList";
 import { PostCard } from "../../components/imports/PostCard";
-import { PlaceSearch } from "../../components/places/PlaceSearch";
 import {
   Button,
   Card,
   FactRow,
   Loadable,
+  Notice,
   ScreenBody,
   ScreenFooter,
   Section,
@@ -19,14 +19,15 @@ import {
 } from "../../components/ui";
 import { usePostPlace } from "../../hooks/imports/usePostPlace";
 import { AddToItinerarySheet } from "../trips/AddToItinerarySheet";
+import { PostPlaceSheet } from "./PostPlaceSheet";
 
 /** The Import screen's body and footer once there is a post to show. */
 export function ImportedPost({ post }: { post: ImportPreview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { matches, ...choice } = usePostPlace(post);
-  const [isAdding, setIsAdding] = useState(false);
-  const place = choice.isChanging ? undefined : choice.place;
+  const { place, setPlace, matches } = usePostPlace(post);
+  const [sheet, setSheet] = useState<"place" | "itinerary">();
+  const closeSheet = () => setSheet(undefined);
 
   return (
     <>
@@ -34,20 +35,23 @@ export function ImportedPost({ post }: { post: ImportPreview }) {
         <PostCard post={post} />
         {place ? (
           <Section title={t(place === post.place ? "imports.guessedPlace" : "imports.place")}>
-            <Card className="flex-row items-center gap-2 p-3">
-              <View className="flex-1">
-                <FactRow icon="map-pin" title={place.name} detail={place.region} />
+            <Card className="gap-1 p-3">
+              <FactRow icon="map-pin" title={place.name} detail={place.region} />
+              <View className="flex-row items-center gap-2">
+                <Text variant="small" color="muted" className="flex-1 pl-1">
+                  {place.lat !== undefined && t("common.places.credit")}
+                </Text>
+                <Button
+                  isCompact
+                  variant="tint"
+                  label={t("imports.changePlace")}
+                  onPress={() => setSheet("place")}
+                />
               </View>
-              <Button
-                isCompact
-                variant="tint"
-                label={t("imports.changePlace")}
-                onPress={choice.change}
-              />
             </Card>
           </Section>
         ) : (
-          <PlaceChooser {...choice} />
+          <Notice tone="action" icon="map-pin" message={t("imports.noPlace")} />
         )}
         {Boolean(place ?? post.caption) && (
           <Section title={t("imports.matches")}>
@@ -66,45 +70,19 @@ export function ImportedPost({ post }: { post: ImportPreview }) {
           </Section>
         )}
       </ScreenBody>
-      {place && (
-        <ScreenFooter>
-          <Button icon="plus" label={t("imports.add")} onPress={() => setIsAdding(true)} />
-        </ScreenFooter>
-      )}
-      {place && isAdding && (
+      <ScreenFooter>
+        <Button
+          icon={place ? "plus" : "edit-3"}
+          label={t(place ? "imports.add" : "imports.typePlace")}
+          onPress={() => setSheet(place ? "itinerary" : "place")}
+        />
+      </ScreenFooter>
+      {sheet === "place" && <PostPlaceSheet onPick={setPlace} onClose={closeSheet} />}
+      {sheet === "itinerary" && place && (
         <AddToItinerarySheet
           stop={placeStop(place, post.url)}
-          onClose={() => setIsAdding(false)}
+          onClose={closeSheet}
           onAdded={(itineraryId) => navigation.navigate("Itinerary", { itineraryId })}
-        />
-      )}
-    </>
-  );
-}
-
-function PlaceChooser({ place, search, choose }: Omit<ReturnType<typeof usePostPlace>, "matches">) {
-  const { t } = useTranslation();
-  const name = search.text.trim();
-  return (
-    <>
-      <PlaceSearch
-        {...search}
-        label={t("imports.placeField")}
-        placeholder={t("imports.placePlaceholder")}
-        onPick={choose}
-      />
-      {name ? (
-        <Button
-          variant="outline"
-          label={t("imports.useTyped", { name })}
-          onPress={() => choose({ name })}
-        />
-      ) : null}
-      {place && (
-        <Button
-          variant="plain"
-          label={t("imports.keepPlace", { name: place.name })}
-          onPress={() => choose(place)}
         />
       )}
     </>

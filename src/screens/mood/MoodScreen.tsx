@@ -9,13 +9,12 @@ import { ExchangeBubbles } from "../../components/mood/ExchangeBubbles";
 import { Greeting } from "../../components/mood/Greeting";
 import { MoodChips } from "../../components/mood/MoodChips";
 import { Button, Card, ChipRow, FactRow, Notice, Screen } from "../../components/ui";
-import { useDestination } from "../../hooks/account/useDestination";
 import { useMoodChat } from "../../hooks/mood/useMoodChat";
+import { DestinationRow } from "./DestinationRow";
 
 export function MoodScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const destination = useDestination();
   const { earlier, latest, ask } = useMoodChat();
   const [text, setText] = useState("");
 
@@ -53,8 +52,9 @@ export function MoodScreen() {
         contentContainerClassName="gap-3 px-4 pb-4 pt-2"
         onContentSizeChange={() => showLatest()}
       >
-        <Greeting place={destination.name} />
+        <Greeting />
         <Card>
+          <DestinationRow />
           <FactRow
             icon="link"
             title={t("imports.title")}

@@ -3,22 +3,13 @@ import { ExperienceList } from "../../components/cards/ExperienceList";
 import { DraftDays } from "../../components/mood/DraftDays";
 import { Reply } from "../../components/mood/Reply";
 import { TripWishFields } from "../../components/mood/TripWishFields";
-import {
-  Button,
-  Card,
-  FactRow,
-  Notice,
-  Screen,
-  ScreenBody,
-  ScreenFooter,
-} from "../../components/ui";
-import { useDestination } from "../../hooks/account/useDestination";
+import { Button, Card, Notice, Screen, ScreenBody, ScreenFooter } from "../../components/ui";
 import { useTripPlan } from "../../hooks/mood/useTripPlan";
 import type { ScreenProps } from "../../types/navigation";
+import { DestinationRow } from "./DestinationRow";
 
 export function PlanTripScreen({ navigation, route }: ScreenProps<"PlanTrip">) {
   const { t } = useTranslation();
-  const destination = useDestination();
   const { draft, ...plan } = useTripPlan(route.params?.mood);
   const open = (experienceId: string) => navigation.navigate("Experience", { experienceId });
 
@@ -32,7 +23,7 @@ export function PlanTripScreen({ navigation, route }: ScreenProps<"PlanTrip">) {
       <Screen key="form" title={t("mood.plan.title")}>
         <ScreenBody>
           <Card>
-            <FactRow icon="map-pin" title={destination.name} detail={t("mood.plan.destination")} />
+            <DestinationRow />
           </Card>
           <TripWishFields control={plan.control} today={plan.today} />
         </ScreenBody>
