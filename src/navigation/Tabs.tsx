@@ -3,15 +3,14 @@ import { TabBar } from "../components/navigation/TabBar";
 import { useInterruptedPayment } from "../hooks/booking/useInterruptedPayment";
 import { useIncomingShares } from "../hooks/imports/useIncomingShares";
 import { useHasUnread } from "../hooks/messages/useConversations";
+import { FeedScreen } from "../screens/feed/FeedScreen";
+import { ConversationsScreen } from "../screens/messages/ConversationsScreen";
+import { MoodScreen } from "../screens/mood/MoodScreen";
+import { ProfileScreen } from "../screens/profile/ProfileScreen";
+import { TripsScreen } from "../screens/trips/TripsScreen";
 import type { TabRoutes } from "../types/navigation";
-import { feedTabs } from "./routes/feed";
-import { hostTabs } from "./routes/hosts";
-import { moodTabs } from "./routes/mood";
-import { tripTabs } from "./routes/trips";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-
-const TABS = Object.entries({ ...feedTabs, ...moodTabs, ...tripTabs, ...hostTabs });
 
 export function Tabs() {
   useInterruptedPayment();
@@ -20,14 +19,15 @@ export function Tabs() {
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {TABS.map(([name, screen]) => (
-        <Tab.Screen
-          key={name}
-          name={name as keyof TabRoutes}
-          component={screen}
-          options={{ tabBarBadge: name === "Messages" && hasUnread ? 1 : undefined }}
-        />
-      ))}
+      <Tab.Screen name="Feed" component={FeedScreen} />
+      <Tab.Screen name="Mood" component={MoodScreen} />
+      <Tab.Screen name="Trips" component={TripsScreen} />
+      <Tab.Screen
+        name="Messages"
+        component={ConversationsScreen}
+        options={{ tabBarBadge: hasUnread ? 1 : undefined }}
+      />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,10 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
-import type { CouponRoutes } from "./routes/coupons";
-import type { HostRoutes } from "./routes/hosts";
-import type { MoodRoutes } from "./routes/mood";
-import type { TripRoutes } from "./routes/trips";
+import type { Mood } from "../../domain/mood/recommendation";
 
 export type TabRoutes = {
   Feed: undefined;
@@ -25,10 +22,33 @@ export type StackRoutes = {
   Booking: { experienceId: string; slotId?: string };
   /** `step: "pay"` opens the payment sheet on arrival. */
   Ticket: { bookingId: string; step?: "pay" };
-} & CouponRoutes &
-  HostRoutes &
-  MoodRoutes &
-  TripRoutes;
+  Itinerary: { itineraryId: string };
+  /** `travellerId` defaults to the signed-in user. */
+  Thread: { experienceId: string; travellerId?: string };
+  PlanTrip: { mood?: Mood } | undefined;
+  /** `text` is a shared link, previewed on mount. */
+  Import: { text?: string } | undefined;
+  HostProfile: { hostId: string };
+  DeleteAccount: undefined;
+
+  Studio: undefined;
+  EditHostProfile: undefined;
+  /** Creates a listing when `experienceId` is omitted. */
+  ListingForm: { experienceId?: string } | undefined;
+  Listing: { experienceId: string };
+  GuestList: { slotId: string };
+
+  ReviewQueue: undefined;
+  Review: { experienceId: string };
+  Coupons: undefined;
+  /** `like` is the id of a campaign whose terms prefill the form. */
+  NewCoupon: { like?: string } | undefined;
+  /** `campaignId` is a public code or a batch id. */
+  Coupon: { campaignId: string };
+  EditCoupon: { campaignId: string };
+  CouponUses: { campaignId: string };
+  BatchCodes: { campaignId: string };
+};
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
@@ -36,8 +56,6 @@ export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps
 export type RouteTable = {
   [Name in keyof StackRoutes]?: { screen: ComponentType<ScreenProps<Name>>; path: string };
 };
-
-export type TabTable = { [Name in keyof TabRoutes]?: ComponentType };
 
 declare global {
   namespace ReactNavigation {

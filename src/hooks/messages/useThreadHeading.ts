@@ -4,14 +4,14 @@ import { liveExperience } from "../../api/experiences";
 import { liveHostProfile } from "../../api/hosts";
 import { liveConversation } from "../../api/messages";
 import type { Remote } from "../../types/remote";
-import type { TripRoutes } from "../../types/routes/trips";
+import type { StackRoutes } from "../../types/navigation";
 import { useAccount } from "../account/useAccount";
 import { useMyBookings } from "../booking/useMyBookings";
 import { useLive } from "../useLive";
 import { useConversations } from "./useConversations";
 
 /** The thread that a route names, begun or not. Null when this user can't have it. */
-export function useThreadHeading(params: TripRoutes["Thread"]): Remote<ThreadHeading | null> {
+export function useThreadHeading(params: StackRoutes["Thread"]): Remote<ThreadHeading | null> {
   const userId = useAccount().id;
   const { experienceId, travellerId = userId } = params;
   const id = conversationIdOf(experienceId, travellerId);
