@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
@@ -37,7 +37,10 @@ export function Screen({ title, isTab, actions, children }: ScreenFrameProps) {
 export function BackButton({ variant }: { variant?: "glass" }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!navigation.canGoBack()) return null;
+  const { key } = useRoute();
+  // `canGoBack()` is stale on the first render after sign-in restores a deep link.
+  const isFirstRoute = useNavigationState(({ routes }) => routes[0]?.key === key);
+  if (isFirstRoute) return null;
   return (
     <IconButton
       icon="arrow-left"
