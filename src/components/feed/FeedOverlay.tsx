@@ -36,7 +36,7 @@ export function FeedOverlay({
         <View className="shrink flex-row flex-wrap gap-1.5">
           <CategoryBadge category={category} tone="glass" />
           <Badge tone="glass" label={describeDuration(durationMin)} />
-          <Badge tone="glass" label={describeDistance(distanceKm)} />
+          <Badge tone="glass" icon="map-pin" label={describeDistance(distanceKm)} />
         </View>
         <View className="items-center gap-3">
           <Pressable
