@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
-import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
+import { assertFails, initializeTestEnvironment } from "@firebase/rules-unit-testing";
 import { setLogLevel } from "firebase/firestore";
 import { openBackend } from "../support/backend";
 import { ports } from "../support/stack";
@@ -17,10 +17,22 @@ export async function openClients() {
   const backend = openBackend({}, projectId);
   const contextOf = (user) =>
     user ? environment.authenticatedContext(user.id) : environment.unauthenticatedContext();
+  const firestoreByUserId = {};
 
   return {
     backend,
-    as: (user) => contextOf(user).firestore(),
+    as: (user) => (firestoreByUserId[user?.id] ??= contextOf(user).firestore()),
     close: () => Promise.all([environment.cleanup(), backend.close()]),
   };
+}
+
+/** Resolves to false on `permission-denied`, and rejects on any other error. */
+export async function isAllowed(operation) {
+  try {
+    await operation;
+    return true;
+  } catch {
+    await assertFails(operation);
+    return false;
+  }
 }
