@@ -4,6 +4,7 @@ import {
   act,
   cleanupAsync,
   configure,
+  fireEvent,
   fireEventAsync,
   renderAsync,
   screen,
@@ -93,7 +94,9 @@ export function updateLive(live) {
 }
 
 export async function press(name, role = "button") {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  const element = await screen.findByRole(role, { name });
+  // Not `fireEventAsync`: it awaits the handler's promise, which stays pending while a dialog is open.
+  await act(async () => void fireEvent.press(element));
 }
 
 /** Replaces the text of the field with this label. */
