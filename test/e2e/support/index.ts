@@ -7,9 +7,20 @@ import { claimTown } from "./towns";
 import { createUser } from "./users";
 
 export { expectAccessible } from "./accessibility";
+export { findDocuments, readField } from "./database";
+export { getButton, getExactText, getField, getTab, getText } from "./locators";
+export { blockBackend, unblockBackend } from "./network";
 export { OFFLINE_ERRORS, REFUSALS } from "./pageProblems";
-export { callAs, signIn } from "./users";
+export { callAs, signIn, signUpInLisbon, submitCredentials } from "./users";
 export { expect };
+
+/** A page in its own browser context, so it has separate storage and its own session. */
+async function provideIsolatedPage({ browser, problems }, provide) {
+  const context = await browser.newContext();
+  problems.watch(context);
+  await provide(await context.newPage());
+  await context.close();
+}
 
 export const test = base.extend({
   backend: async ({}, provide) => {
@@ -24,6 +35,9 @@ export const test = base.extend({
     provide((fields) =>
       createUser(backend, { homeCity: town.name, homeLat: town.lat, homeLon: town.lon, ...fields }),
     ),
+
+  /** A traveller whose home city is `town`. */
+  user: async ({ createUser }, provide) => provide(await createUser()),
 
   publishExperience: ({ backend, town }, provide) =>
     provide((fields) => publishExperience(backend, { lat: town.lat, lon: town.lon, ...fields })),
@@ -41,11 +55,6 @@ export const test = base.extend({
     return provide(context);
   },
 
-  /** Another person's phone: a page with its own storage and sign-in. */
-  secondPage: async ({ browser, problems }, provide) => {
-    const context = await browser.newContext();
-    problems.watch(context);
-    await provide(await context.newPage());
-    await context.close();
-  },
+  secondPage: provideIsolatedPage,
+  thirdPage: provideIsolatedPage,
 });

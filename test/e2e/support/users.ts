@@ -1,7 +1,9 @@
+import { randomUUID } from "node:crypto";
 import { createLogin } from "../../../dev/seed/logins";
 import { hostProfiles } from "../../../functions/src/platform/collections";
 import { anAccount } from "../../support/models";
 import { functionUrl, urlOf } from "../../support/stack";
+import { getButton, getField } from "./locators";
 
 const PASSWORD = "a-long-test-password";
 
@@ -23,12 +25,27 @@ export async function createUser(backend, fields = {}) {
 /** Opens the app at `path` and signs in through the Welcome screen. */
 export async function signIn(page, user, path = "/") {
   await page.goto(path);
-  await page.getByRole("button", { name: "Continue with email" }).click();
-  await page.getByLabel("Email", { exact: true }).fill(user.email);
-  const password = page.getByLabel("Password", { exact: true });
-  await password.fill(user.password);
-  await page.getByRole("button", { name: "Sign in", exact: true }).click();
-  await password.waitFor({ state: "detached" });
+  await submitCredentials(page, user);
+  await getField(page, "Password").waitFor({ state: "detached" });
+}
+
+/** Starts on the Welcome screen. */
+export async function submitCredentials(page, { email, password }) {
+  await getButton(page, "Continue with email").click();
+  await getField(page, "Email").fill(email);
+  await getField(page, "Password").fill(password);
+  await getButton(page, "Sign in").click();
+}
+
+/** Starts on the Welcome screen, creates an account and completes the first run. */
+export async function signUpInLisbon(page) {
+  await getButton(page, "Create an account").click();
+  await getField(page, "Name").fill("Nell Newcomer");
+  await getField(page, "Email").fill(` Nell.${randomUUID()}@Example.test `);
+  await getField(page, "Password").fill(PASSWORD);
+  await getButton(page, "Create account").click();
+  await getField(page, "Home city").fill("lisb");
+  await getButton(page, /^Lisbon.*Portugal/).click();
 }
 
 async function post(url, body, headers = {}) {
