@@ -4,11 +4,12 @@ const { withNativeWind } = require("nativewind/metro");
 
 const root = path.resolve(__dirname, "..");
 
-module.exports = withNativeWind(
-  { ...getDefaultConfig(__dirname), watchFolders: [root] },
-  {
-    input: path.join(root, "src/theme/global.css"),
-    inlineRem: 16,
-    disableTypeScriptGeneration: true,
-  },
-);
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push("woff2");
+config.watchFolders = [root];
+
+module.exports = withNativeWind(config, {
+  input: path.join(root, "src/theme/global.css"),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
