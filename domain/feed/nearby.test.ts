@@ -1,14 +1,16 @@
 import fc from "fast-check";
 import { distanceKm } from "../distance";
-import { groupIntoCells, MAX_CELL_ENTRIES, packEntry } from "./entries";
+import { groupIntoCells, MAX_CELL_ENTRIES, packEntry, unpackEntries } from "./entries";
 import { findNearby } from "./nearby";
 
 const LISBON = { lat: 38.7, lon: -9.1 };
 const KM_A_DEGREE = 111.195;
 
-function readerOf(entries) {
+function createEntryReader(entries) {
   const cells = groupIntoCells(entries);
-  return jest.fn(async (cellIds) => cellIds.flatMap((cellId) => cells.get(cellId) ?? []));
+  return jest.fn(async (cellIds) =>
+    cellIds.flatMap((cellId) => cells.get(cellId) ?? []).flatMap(unpackEntries),
+  );
 }
 
 const northOfLisbon = (distances, category = "food") =>
@@ -17,13 +19,13 @@ const northOfLisbon = (distances, category = "food") =>
 const NINE = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 
 test("ten within 50 km is enough", async () => {
-  const nearby = await findNearby(readerOf(northOfLisbon([...NINE, 49.9, 50.1])), LISBON);
+  const nearby = await findNearby(createEntryReader(northOfLisbon([...NINE, 49.9, 50.1])), LISBON);
   expect(nearby.radiusKm).toBe(50);
   expect(nearby.entries.at(-1).id).toBe("49.9");
 });
 
 test("nine widens the search to 200 km, without reading a cell twice", async () => {
-  const read = readerOf(northOfLisbon([...NINE, 199.9, 200.1]));
+  const read = createEntryReader(northOfLisbon([...NINE, 199.9, 200.1]));
   const nearby = await findNearby(read, LISBON);
   expect(nearby.radiusKm).toBe(200);
   expect(nearby.entries.at(-1).id).toBe("199.9");
@@ -32,7 +34,10 @@ test("nine widens the search to 200 km, without reading a cell twice", async () 
 });
 
 test("a category is counted on its own when deciding to widen", async () => {
-  const read = readerOf([...northOfLisbon([...NINE, 10]), ...northOfLisbon([20, 120], "arts")]);
+  const read = createEntryReader([
+    ...northOfLisbon([...NINE, 10]),
+    ...northOfLisbon([20, 120], "arts"),
+  ]);
   const { entries } = await findNearby(read, LISBON, "arts");
   expect(entries.map(({ id }) => id)).toEqual(["20", "120"]);
 });
@@ -51,7 +56,7 @@ test("it equals a brute-force sort, on both sides of the date line", async () =>
         const distances = all.map((entry) => distanceKm(centre, entry)).sort((a, b) => a - b);
         const radius = distances[9] <= 50 ? 50 : 200;
 
-        const { entries } = await findNearby(readerOf(all), centre);
+        const { entries } = await findNearby(createEntryReader(all), centre);
         expect(entries.map((entry) => entry.distanceKm)).toEqual(
           distances.filter((km) => km <= radius),
         );

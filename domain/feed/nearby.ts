@@ -1,7 +1,7 @@
 import type { Category } from "../catalogue/experience";
 import { distanceKm, type Position } from "../distance";
 import { cellsInRange } from "./cells";
-import { type FeedCell, type FeedEntry, unpackEntries } from "./entries";
+import type { FeedEntry } from "./entries";
 
 export const NEAR_RADIUS_KM = 50;
 export const WIDE_RADIUS_KM = 200;
@@ -17,34 +17,34 @@ export interface Nearby {
   radiusKm: number;
 }
 
-/** Gives those of the cells that exist. */
-type CellReader = (cellIds: string[]) => Promise<FeedCell[]>;
+/** Returns every entry of the given cells. */
+type EntryReader = (cellIds: string[]) => Promise<FeedEntry[]>;
 
-const nearestFirst = (a: NearbyEntry, b: NearbyEntry) =>
+const compareByDistance = (a: NearbyEntry, b: NearbyEntry) =>
   a.distanceKm - b.distanceKm || (a.id < b.id ? -1 : 1);
 
-/** Looks within 50 km, and within 200 km if that doesn't fill a page. No cell is read twice. */
+/** Searches 50 km, and 200 km if that finds less than one page. No cell is read twice. */
 export async function findNearby(
-  readCells: CellReader,
+  readEntries: EntryReader,
   position: Position,
   category?: Category,
 ): Promise<Nearby> {
-  const read = new Set<string>();
-  let known: NearbyEntry[] = [];
-
-  async function within(radiusKm: number): Promise<Nearby> {
-    const unread = cellsInRange(position, radiusKm).filter((cellId) => !read.has(cellId));
-    unread.forEach((cellId) => read.add(cellId));
-    const cells = unread.length > 0 ? await readCells(unread) : [];
-    known = cells
-      .flatMap(unpackEntries)
+  function selectWithin(radiusKm: number, candidates: FeedEntry[]): Nearby {
+    const entries = candidates
       .filter((entry) => !category || entry.category === category)
-      .map((entry) => ({ ...entry, distanceKm: distanceKm(position, entry) }))
-      .concat(known);
-    const entries = known.filter((entry) => entry.distanceKm <= radiusKm).sort(nearestFirst);
+      .map((entry) => ({ distanceKm: distanceKm(position, entry), ...entry }))
+      .filter((entry) => entry.distanceKm <= radiusKm)
+      .sort(compareByDistance);
     return { entries, radiusKm };
   }
 
-  const near = await within(NEAR_RADIUS_KM);
-  return near.entries.length >= FEED_PAGE_SIZE ? near : within(WIDE_RADIUS_KM);
+  const nearCellIds = cellsInRange(position, NEAR_RADIUS_KM);
+  const nearEntries = await readEntries(nearCellIds);
+  const near = selectWithin(NEAR_RADIUS_KM, nearEntries);
+  if (near.entries.length >= FEED_PAGE_SIZE) return near;
+
+  const farCellIds = cellsInRange(position, WIDE_RADIUS_KM).filter(
+    (id) => !nearCellIds.includes(id),
+  );
+  return selectWithin(WIDE_RADIUS_KM, [...nearEntries, ...(await readEntries(farCellIds))]);
 }

@@ -2,7 +2,7 @@ import { documentId, getDocsFromServer, query, where } from "firebase/firestore"
 import type { Category, Experience } from "../../domain/catalogue/experience";
 import type { Position } from "../../domain/distance";
 import { belongsInFeed } from "../../domain/feed/copies";
-import type { FeedCell } from "../../domain/feed/entries";
+import { type FeedCell, type FeedEntry, unpackEntries } from "../../domain/feed/entries";
 import { FEED_PAGE_SIZE, findNearby, type Nearby } from "../../domain/feed/nearby";
 import { fetchApproved } from "./experiences";
 import { collectionAt } from "./firestore";
@@ -27,15 +27,15 @@ export interface FeedPage {
 }
 
 /** A query, unlike a read by id, isn't charged for the cells that don't exist. */
-async function fetchCells(cellIds: string[]): Promise<FeedCell[]> {
+async function fetchEntries(cellIds: string[]): Promise<FeedEntry[]> {
   if (cellIds.length === 0) return [];
   const [found, rest] = await Promise.all([
     getDocsFromServer(
       query(collectionAt("feedCells"), where(documentId(), "in", cellIds.slice(0, IN_QUERY_LIMIT))),
     ),
-    fetchCells(cellIds.slice(IN_QUERY_LIMIT)),
+    fetchEntries(cellIds.slice(IN_QUERY_LIMIT)),
   ]);
-  return [...found.docs.map((cell) => cell.data() as FeedCell), ...rest];
+  return [...found.docs.flatMap((cell) => unpackEntries(cell.data() as FeedCell)), ...rest];
 }
 
 export async function fetchFeedPage(
@@ -43,7 +43,7 @@ export async function fetchFeedPage(
   cursor: FeedCursor | null,
 ): Promise<FeedPage> {
   const { nearby, start } = cursor ?? {
-    nearby: await findNearby(fetchCells, origin, category),
+    nearby: await findNearby(fetchEntries, origin, category),
     start: 0,
   };
   const end = start + FEED_PAGE_SIZE;

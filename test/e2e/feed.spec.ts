@@ -1,4 +1,4 @@
-import { nearbyEntries } from "../../functions/src/feed/nearbyEntries";
+import { findNearbyEntries } from "../../functions/src/feed/nearbyEntries";
 import { addSlot } from "../support/records";
 import { swipe } from "../support/swipe";
 import {
@@ -227,7 +227,7 @@ test("the deployed triggers follow a video, a profile and a withdrawal", async (
   await backend.db.doc(`hostProfiles/${host.id}`).update({ name: "Night Ferry" });
   await expect.poll(() => stored("hostName")).toBe("Night Ferry");
   await listing.update({ status: "archived" });
-  await expect.poll(() => nearbyEntries(backend, { lat, lon })).toEqual([]);
+  await expect.poll(() => findNearbyEntries(backend, { lat, lon })).toEqual([]);
   await backend.db.doc(`videos/${videoId}`).delete();
   await expect.poll(() => stored("videoKey")).toBeUndefined();
 });

@@ -1,4 +1,4 @@
-import { nearbyEntries } from "../../functions/src/feed/nearbyEntries";
+import { findNearbyEntries } from "../../functions/src/feed/nearbyEntries";
 import { addSlot } from "../support/records";
 import { expect, getButton, getField, getText, readField, REFUSALS, signIn, test } from "./support";
 import { callCreateBooking } from "./support/checkout";
@@ -116,6 +116,6 @@ test("deleting a host removes their uploads and listings and refunds their guest
   await expect(getButton(page, "Continue with email")).toBeVisible();
 
   await expect.poll(async () => (await fetch(avatarUrl)).status).toBe(404);
-  await expect.poll(() => nearbyEntries(backend, town)).toEqual([]);
+  await expect.poll(() => findNearbyEntries(backend, town)).toEqual([]);
   expect(await readField(backend, `bookings/${bookingId}`, "status")).toBe("refunded");
 });

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { cellOf } from "../../domain/feed/cells";
 import { MAX_CELL_ENTRIES, unpackEntries } from "../../domain/feed/entries";
 import { feedCells } from "../../functions/src/feed/feedCells";
-import { nearbyEntries } from "../../functions/src/feed/nearbyEntries";
+import { findNearbyEntries } from "../../functions/src/feed/nearbyEntries";
 import { rebuildFeedIndex } from "../../functions/src/feed/rebuildFeedIndex";
 import { followExperience, followHostProfile, followVideo } from "../../functions/src/feed/upkeep";
 import { experiences, hostProfiles, videos } from "../../functions/src/platform/collections";
@@ -55,15 +55,15 @@ async function entriesOf({ id }) {
 
 test("an experience is listed only while it is approved", async () => {
   const listing = await publish({ status: "pending" });
-  expect(await nearbyEntries(backend, LISBON)).toEqual([]);
+  expect(await findNearbyEntries(backend, LISBON)).toEqual([]);
 
   await delivered(writeExperience(listing.id, { status: "approved" }));
-  expect(await nearbyEntries(backend, LISBON)).toEqual([
+  expect(await findNearbyEntries(backend, LISBON)).toEqual([
     { id: listing.id, ...LISBON, category: "nocturism", distanceKm: 0 },
   ]);
 
   await delivered(writeExperience(listing.id, { status: "archived" }));
-  expect(await nearbyEntries(backend, LISBON)).toEqual([]);
+  expect(await findNearbyEntries(backend, LISBON)).toEqual([]);
 });
 
 test("it is listed only while the video that it names is ready and its own", async () => {
@@ -153,7 +153,7 @@ test("the index ends up right however events are repeated and reordered", async 
 
 test("twenty approvals at once in one city are all listed", async () => {
   await Promise.all(Array.from({ length: 20 }, () => publish()));
-  expect(await nearbyEntries(backend, LISBON)).toHaveLength(20);
+  expect(await findNearbyEntries(backend, LISBON)).toHaveLength(20);
 });
 
 test("a full cell takes no newcomer, but its own entries still change", async () => {

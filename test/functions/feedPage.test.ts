@@ -1,7 +1,7 @@
 import { getDocsFromServer } from "firebase/firestore";
 import { fetchFeedPage } from "../../src/api/feed";
 import { openBackend } from "../support/backend";
-import { connectAppTo, nearestFirst, storeIndexed, strew } from "../support/feed";
+import { connectAppTo, nearestFirst, storeIndexed, generateListings } from "../support/feed";
 
 jest.mock("firebase/firestore", () => {
   const real = jest.requireActual("firebase/firestore");
@@ -26,7 +26,7 @@ test.each([
 ])(
   "the first page of a city of %i takes at most 16 reads, and equals a brute-force sort",
   async (count, origin) => {
-    const listings = strew(count, origin, 0.2);
+    const listings = generateListings(count, origin, 0.2);
     await storeIndexed(backend, listings);
     getDocsFromServer.mockClear();
 
@@ -39,7 +39,7 @@ test.each([
 
 test("pages of ten follow on, and skip what was withdrawn since the index was read", async () => {
   const origin = { lat: -20, lon: 30 };
-  const listings = nearestFirst(strew(23, origin, 0.1), origin);
+  const listings = nearestFirst(generateListings(23, origin, 0.1), origin);
   await storeIndexed(backend, listings);
 
   const first = await fetchFeedPage({ origin }, null);
@@ -53,7 +53,7 @@ test("pages of ten follow on, and skip what was withdrawn since the index was re
 });
 
 test("near a pole, where hundreds of cells are in range, the far side is found", async () => {
-  const listings = strew(1, { lat: -89.5, lon: 170 }, 0);
+  const listings = generateListings(1, { lat: -89.5, lon: 170 }, 0);
   await storeIndexed(backend, listings);
   const page = await fetchFeedPage({ origin: { lat: -89.5, lon: -10 } }, null);
   expect(idsOf(page.experiences)).toEqual(idsOf(listings));

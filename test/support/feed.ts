@@ -11,8 +11,8 @@ import { ports } from "./stack";
 
 const BATCH_SIZE = 500;
 
-/** Approved experiences, strewn evenly up to `spread` degrees from the centre. */
-export function strew(count, { lat, lon }, spread) {
+/** Generates approved experiences, uniformly distributed within `spread` degrees of the centre. */
+export function generateListings(count, { lat, lon }, spread) {
   const offset = fc.noBias(fc.integer({ min: -1e9, max: 1e9 })).map((n) => (n / 1e9) * spread);
   const category = fc.constantFrom(...EXPERIENCE_CATEGORIES);
   return fc
@@ -37,10 +37,10 @@ export async function storeIndexed({ db }, listings) {
 export const nearestFirst = (listings, origin) =>
   listings.toSorted((a, b) => distanceKm(origin, a) - distanceKm(origin, b));
 
-/** Points the app's own `api/` modules at a backend's project, as a traveller. Returns the way out. */
-export function connectAppTo({ db }) {
+/** Connects the app's `api/` modules to a backend's project as `userId`. Returns a disconnect function. */
+export function connectAppTo({ db }, userId = "some-traveller") {
   const app = initializeApp({ projectId: db.projectId });
-  const mockUserToken = { user_id: "some-traveller" };
+  const mockUserToken = { user_id: userId };
   connectFirestoreEmulator(getFirestore(app), "127.0.0.1", ports.firestore, { mockUserToken });
   return () => deleteApp(app);
 }

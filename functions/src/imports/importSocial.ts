@@ -1,7 +1,7 @@
 import * as contracts from "../../../domain/imports/socialImport";
 import { Refusal } from "../../../domain/refusal";
 import { MINUTE } from "../../../domain/time";
-import { nearbyEntries } from "../feed/nearbyEntries";
+import { findNearbyEntries } from "../feed/nearbyEntries";
 import { readShortlist } from "../feed/shortlist";
 import { endpoint } from "../platform/endpoint";
 import { type RateLimit, spend } from "../platform/rateLimit";
@@ -45,7 +45,7 @@ export const matchImport = endpoint(
   {},
   async (backend, { caller, input }) => {
     await spend(backend, caller.id, MATCH_LIMIT);
-    const candidates = await readShortlist(backend, await nearbyEntries(backend, input));
+    const candidates = await readShortlist(backend, await findNearbyEntries(backend, input));
     return { experienceIds: rankMatches(candidates, input) };
   },
 );

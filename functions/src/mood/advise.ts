@@ -4,7 +4,7 @@ import type { Position } from "../../../domain/distance";
 import type { FeedEntry } from "../../../domain/feed/entries";
 import { MAX_CARDS, type Recommendation, STOCK_REPLIES } from "../../../domain/mood/recommendation";
 import { MINUTE } from "../../../domain/time";
-import { nearbyEntries } from "../feed/nearbyEntries";
+import { findNearbyEntries } from "../feed/nearbyEntries";
 import { readShortlist } from "../feed/shortlist";
 import type { Backend } from "../platform/backend";
 import type { RateLimit } from "../platform/rateLimit";
@@ -28,7 +28,7 @@ export interface Surroundings {
 }
 
 export async function lookAround(backend: Backend, position: Position): Promise<Surroundings> {
-  const entries = await nearbyEntries(backend, position);
+  const entries = await findNearbyEntries(backend, position);
   return { entries, shortlist: await readShortlist(backend, entries) };
 }
 
