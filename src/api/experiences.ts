@@ -1,23 +1,31 @@
-import { limit, orderBy, query, where } from "firebase/firestore";
+import { type FirestoreError, limit, orderBy, query, where } from "firebase/firestore";
 import type { Experience } from "../../domain/catalogue/experience";
 import type { Slot } from "../../domain/catalogue/slot";
 import type { Instant } from "../../domain/time";
-import { collectionAt, fetchList, liveDocument, liveList } from "./firestore";
+import { collectionAt, fetchDocument, liveDocument, liveList } from "./firestore";
 
 const UPCOMING_SLOTS_LIMIT = 120;
 
 export const liveExperience = (id: string) => liveDocument<Experience>("experiences", id);
 
 /**
- * Those of up to 30 ids that are approved, in the order asked for. It matches on the stored `id`,
- * because the rules would refuse a query on document ids whole if one of them were withdrawn.
+ * Returns the approved experiences among `ids`, in that order. Each is a separate read by key,
+ * because the rules deny a whole `documentId() in` query if one of its documents is not approved.
  */
 export async function fetchApproved(ids: string[]): Promise<Experience[]> {
-  if (ids.length === 0) return [];
-  const found = await fetchList<Experience>(
-    query(collectionAt("experiences"), where("status", "==", "approved"), where("id", "in", ids)),
+  const experiences = await Promise.all(ids.map(fetchIfReadable));
+  return experiences.filter(
+    (experience): experience is Experience => experience?.status === "approved",
   );
-  return found.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}
+
+async function fetchIfReadable(id: string): Promise<Experience | null> {
+  try {
+    return await fetchDocument<Experience>(`experiences/${encodeURIComponent(id)}`);
+  } catch (error) {
+    if ((error as FirestoreError).code === "permission-denied") return null;
+    throw error;
+  }
 }
 
 export function liveUpcomingSlots(experienceId: string, now: Instant) {

@@ -1,11 +1,15 @@
-import { getDocsFromServer } from "firebase/firestore";
+import { getDocFromServer, getDocsFromServer } from "firebase/firestore";
 import { fetchFeedPage } from "../../src/api/feed";
 import { openBackend } from "../support/backend";
 import { connectAppTo, nearestFirst, storeIndexed, generateListings } from "../support/feed";
 
 jest.mock("firebase/firestore", () => {
   const real = jest.requireActual("firebase/firestore");
-  return { ...real, getDocsFromServer: jest.fn(real.getDocsFromServer) };
+  return {
+    ...real,
+    getDocFromServer: jest.fn(real.getDocFromServer),
+    getDocsFromServer: jest.fn(real.getDocsFromServer),
+  };
 });
 
 const backend = openBackend();
@@ -14,9 +18,10 @@ afterAll(() => Promise.all([disconnect(), backend.close()]));
 
 const idsOf = (listings) => listings.map(({ id }) => id);
 
-async function billedReads() {
-  const answers = await Promise.all(getDocsFromServer.mock.results.map(({ value }) => value));
-  return answers.reduce((reads, { size }) => reads + Math.max(1, size), 0);
+async function countBilledReads() {
+  const snapshots = await Promise.all(getDocsFromServer.mock.results.map(({ value }) => value));
+  const queryReadCount = snapshots.reduce((total, { size }) => total + Math.max(1, size), 0);
+  return queryReadCount + getDocFromServer.mock.calls.length;
 }
 
 // Each city lies where four cells meet.
@@ -28,12 +33,12 @@ test.each([
   async (count, origin) => {
     const listings = generateListings(count, origin, 0.2);
     await storeIndexed(backend, listings);
-    getDocsFromServer.mockClear();
+    jest.clearAllMocks();
 
     const page = await fetchFeedPage({ origin }, null);
 
     expect(idsOf(page.experiences)).toEqual(idsOf(nearestFirst(listings, origin).slice(0, 10)));
-    expect(await billedReads()).toBe(14);
+    expect(await countBilledReads()).toBe(14);
   },
 );
 
