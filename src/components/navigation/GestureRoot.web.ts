@@ -1,2 +1,2 @@
-// A browser has pointer events of its own, so it is spared the gesture library's 200 kB.
+// The web pager uses pointer events, so the web bundle omits react-native-gesture-handler.
 export { Fragment as GestureRoot } from "react";

@@ -2,10 +2,17 @@ import { useVideoPlayer, type VideoView } from "expo-video";
 import { useEffect, useEffectEvent, useRef } from "react";
 import type { PlayerOrders } from "../../types/playback";
 
-/** Long enough for a page to slide out of sight. */
-const REWIND_AFTER = 300;
+/** By then the page has slid almost out of view, so its change to the poster is not noticeable. */
+const UNLOAD_DELAY_MS = 120;
 
 const elementOf = (view: VideoView | null): HTMLVideoElement => view?.nativeRef.current;
+
+/** Rewinds, and aborts the download so that the current clip gets the bandwidth. */
+function unloadVideo(video: HTMLVideoElement) {
+  video.preload = "none";
+  // Not `load()`, which makes Chromium ignore `preload`.
+  video.setAttribute("src", video.src);
+}
 
 /**
  * In a browser expo-video has no buffer options, plays whatever `replaceAsync` loads, and drops the
@@ -30,8 +37,7 @@ export function usePlayer({ url, mode, isMuted, onSoundRefused }: PlayerOrders) 
     else video.pause();
 
     if (mode !== "cued" || video.played.length === 0) return;
-    // Loading afresh rewinds, and is the only way to end a download that playing has begun.
-    const timer = setTimeout(() => video.load(), REWIND_AFTER);
+    const timer = setTimeout(() => unloadVideo(video), UNLOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [player, mode, isMuted]);
 
