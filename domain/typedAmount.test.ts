@@ -5,6 +5,7 @@ import { amountAsTyped, parseAmount } from "./typedAmount";
 test.each([
   ["12,50", "EUR", 1250],
   ["12.50", "EUR", 1250],
+  ["12, 50", "EUR", 1250],
   ["€ 12.5", "EUR", 1250],
   [" 12,5 € ", "EUR", 1250],
   ["12 euros", "EUR", 1200],
@@ -29,6 +30,9 @@ test.each([
 test.each([
   ["1,250", "EUR", "Do you mean 1250 or 1.25?"],
   ["1.250", "EUR", "Do you mean 1250 or 1.25?"],
+  ["1, 250", "EUR", "Do you mean 1250 or 1.25?"],
+  ["1000,000", "JPY", "Do you mean 1000000 or 1000?"],
+  ["1000.000", "IDR", "Do you mean 1000000 or 1000?"],
   ["12.5", "JPY", "JPY amounts have no decimals"],
   ["0.125", "EUR", "at most 2 decimals"],
   ["$12", "EUR", "Type an amount in EUR"],

@@ -14,6 +14,7 @@ export function parseAmount(typed: string, currency: string): TypedAmount {
   const text = typed
     .normalize("NFKC")
     .replace(/[\u200b-\u200f\ufeff]/g, "")
+    .replace(/([.,]) +(?=\d)/g, "$1")
     .replaceAll("’", "'");
   const [, before = "", number, after = ""] =
     /^([^\d.,]*)([\d.,' ]{0,30}\d)[.,]?(\D*)$/.exec(text) ?? [];
@@ -21,9 +22,10 @@ export function parseAmount(typed: string, currency: string): TypedAmount {
 
   const lastMark = Math.max(number.lastIndexOf("."), number.lastIndexOf(","));
   const isWhole = WHOLE_NUMBER.test(number);
-  const mayBeDecimal = isWhole && decimals > 0 && /^\d+[.,]\d{3}$/.test(number);
-  const isOwnNotation = mayBeDecimal && decimals === 3 && number.includes(".");
-  if (mayBeDecimal && !isOwnNotation) {
+  // A single mark before exactly three digits can be a decimal or a thousands separator.
+  const hasAmbiguousMark = /^[1-9]\d*[.,]\d{3}$/.test(number) && !(isWhole && decimals === 0);
+  const isOwnNotation = hasAmbiguousMark && decimals === 3 && number.includes(".");
+  if (hasAmbiguousMark && !isOwnNotation) {
     const asDecimal = Number(number.replace(",", "."));
     return {
       problem: `Do you mean ${number.replace(/\D/, "")} or ${asDecimal}? Type it that way.`,
@@ -32,12 +34,7 @@ export function parseAmount(typed: string, currency: string): TypedAmount {
 
   const hasFraction = lastMark >= 0 && (!isWhole || isOwnNotation);
   const whole = hasFraction ? number.slice(0, lastMark) : number;
-  const fraction = hasFraction
-    ? number
-        .slice(lastMark + 1)
-        .trim()
-        .replace(/0+$/, "")
-    : "";
+  const fraction = hasFraction ? number.slice(lastMark + 1).replace(/0+$/, "") : "";
   const repeatsMark = hasFraction && whole.includes(number.charAt(lastMark));
   if (!WHOLE_NUMBER.test(whole) || /\D/.test(fraction) || repeatsMark) return unreadable;
   if (fraction.length > decimals) {
