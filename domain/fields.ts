@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { isTimeZone } from "./time";
 
 /** Safe as one segment of a Firestore path: no slash or dot, and not a reserved `__name__`. */
 export const documentId = z.string().regex(/^(?!__)[\w-]{1,128}$/, "That isn't a valid id.");
@@ -32,11 +33,10 @@ export function requiredText(max: number, whenEmpty: string) {
   return textUpTo(max).min(1, whenEmpty);
 }
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat("en-US", { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
+/** Like `.optional()`, but also accepts null, which the callable SDKs send for `undefined`. */
+export function makeOptional<Field extends z.ZodType>(field: Field) {
+  return field
+    .nullable()
+    .transform((value) => value ?? undefined)
+    .optional();
 }

@@ -23,3 +23,13 @@ test("shifts days across a year's end", () => {
 test("names a zone by its city", () => {
   expect(zoneCity("America/Argentina/Buenos_Aires")).toBe("Buenos Aires");
 });
+
+test("formats Europe/Kyiv on a runtime that only has Europe/Kiev", () => {
+  const { DateTimeFormat } = Intl;
+  const constructor = jest.spyOn(Intl, "DateTimeFormat").mockImplementation((locale, options) => {
+    if (options.timeZone === "Europe/Kyiv") throw new RangeError("Invalid timezone name");
+    return new DateTimeFormat(locale, options);
+  });
+  expect(wallClock(Date.parse("2027-01-06T10:00Z"), "Europe/Kyiv").time).toBe("12:00");
+  constructor.mockRestore();
+});

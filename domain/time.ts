@@ -18,12 +18,20 @@ export interface WallClock {
   time: string;
 }
 
+/** Recent IANA names, and older ids with the same offsets for Android phones with old zone data. */
+const LEGACY_TIME_ZONES: Record<string, string> = {
+  "America/Ciudad_Juarez": "America/Denver",
+  "America/Coyhaique": "America/Punta_Arenas",
+  "America/Nuuk": "America/Godthab",
+  "Europe/Kyiv": "Europe/Kiev",
+  "Pacific/Kanton": "Pacific/Enderbury",
+};
+
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-function formatterFor(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formatters.get(timeZone) ??
-    new Intl.DateTimeFormat("en-GB", {
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat("en-GB", {
       timeZone,
       year: "numeric",
       month: "2-digit",
@@ -32,13 +40,31 @@ function formatterFor(timeZone: string): Intl.DateTimeFormat {
       minute: "2-digit",
       hourCycle: "h23",
     });
+  } catch (error) {
+    const legacyTimeZone = LEGACY_TIME_ZONES[timeZone];
+    if (!legacyTimeZone) throw error;
+    return createFormatter(legacyTimeZone);
+  }
+}
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter = formatters.get(timeZone) ?? createFormatter(timeZone);
   formatters.set(timeZone, formatter);
   return formatter;
 }
 
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    createFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** What a clock in `timeZone` shows. Uses plain `format`, which Hermes has on both platforms. */
 export function wallClock(instant: Instant, timeZone: string): WallClock {
-  const [day, month, year, hour, minute] = formatterFor(timeZone).format(instant).split(/\D+/);
+  const [day, month, year, hour, minute] = getFormatter(timeZone).format(instant).split(/\D+/);
   return { day: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 

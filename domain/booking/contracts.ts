@@ -4,7 +4,7 @@ import { MAX_CAPACITY } from "../catalogue/slot";
 import { contract } from "../contract";
 import { couponCode, couponCodeOrBlank } from "../coupons/code";
 import type { CouponTerms } from "../coupons/coupon";
-import { documentId, wholeNumber } from "../fields";
+import { documentId, makeOptional, wholeNumber } from "../fields";
 import { currencyCode } from "../money";
 import type { BookingStatus } from "./booking";
 import type { Price } from "./price";
@@ -27,8 +27,8 @@ export const createBooking = contract(
     guests,
     couponCode: couponCodeOrBlank.nullish().transform((code) => code || undefined),
     expectedTotalMinor: z.int().min(0),
-    expectedCurrency: currencyCode.optional(),
-    expectedCancelHours: z.int().min(0).max(LISTING_LIMITS.cancelHoursBefore).optional(),
+    expectedCurrency: makeOptional(currencyCode),
+    expectedCancelHours: makeOptional(z.int().min(0).max(LISTING_LIMITS.cancelHoursBefore)),
   }),
 ).gives<PaymentReference>();
 
@@ -38,7 +38,7 @@ export const resumePayment = contract("resumePayment", ofBooking).gives<PaymentR
 /** With `onlyIfHeld`, a booking whose payment has just arrived is kept rather than refunded. */
 export const cancelBooking = contract(
   "cancelBooking",
-  ofBooking.extend({ onlyIfHeld: z.boolean().optional() }),
+  ofBooking.extend({ onlyIfHeld: makeOptional(z.boolean()) }),
 ).gives<{
   status: BookingStatus;
 }>();
@@ -47,7 +47,7 @@ export const cancelBooking = contract(
 export const validateCoupon = contract(
   "validateCoupon",
   z
-    .object({ code: couponCode, slotId: documentId.optional(), guests: guests.optional() })
+    .object({ code: couponCode, slotId: makeOptional(documentId), guests: makeOptional(guests) })
     .refine(
       (input) => !input.slotId === !input.guests,
       "Send slotId and guests together, or neither.",

@@ -40,7 +40,7 @@ export function editOf(listing: Experience, { category, ...rest }: ListingConten
 }
 
 /** An approval doesn't outlive a change to one of these. firestore.rules enforces it. */
-export const REVIEWED_FIELDS = ["title", "videoId", "currency", "timeZone"] as const;
+const REVIEWED_FIELDS = ["title", "videoId", "currency", "timeZone"] as const;
 
 export function losesApproval(listing: Experience, edit: ListingEdit): boolean {
   const edited = { ...listing, ...edit };

@@ -4,7 +4,7 @@ import { documentId, requiredText } from "../fields";
 import type { Experience } from "./experience";
 import { category, listingContent } from "./listing";
 
-export const REVIEW_LIMITS = { tags: 8, tag: 24, reason: 500 } as const;
+const REVIEW_LIMITS = { tags: 8, tag: 24, reason: 500 } as const;
 
 const tag = z
   .string()
@@ -12,7 +12,7 @@ const tag = z
   .toLowerCase()
   .max(REVIEW_LIMITS.tag, `Keep each tag to ${REVIEW_LIMITS.tag} characters, with commas between.`);
 
-export const tagList = z
+const tagList = z
   .array(tag)
   .transform((tags) => [...new Set(tags.filter(Boolean))])
   .refine((tags) => tags.length <= REVIEW_LIMITS.tags, `Use at most ${REVIEW_LIMITS.tags} tags.`);

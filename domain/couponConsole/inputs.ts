@@ -1,7 +1,14 @@
 import { z } from "zod";
 import { EXPERIENCE_CATEGORIES } from "../catalogue/experience";
 import { couponCode, couponCodeOrBlank, normaliseCode } from "../coupons/code";
-import { calendarDay, documentId, textUpTo, timeZoneName, wholeNumber } from "../fields";
+import {
+  calendarDay,
+  documentId,
+  makeOptional,
+  textUpTo,
+  timeZoneName,
+  wholeNumber,
+} from "../fields";
 import { amountMinor, currencyCode } from "../money";
 import { CAMPAIGN_LIMITS } from "./campaign";
 
@@ -15,11 +22,6 @@ export const couponId = z
   .overwrite(normaliseCode)
   .regex(/^[A-Z0-9]+(_[A-Z0-9]+)?$/, "That isn't a coupon code.");
 
-/** The callable SDKs send a field that was left undefined as null. */
-function omissible<Field extends z.ZodType>(field: Field) {
-  return field.nullish().transform((value) => value ?? undefined);
-}
-
 const usesAllowed = wholeNumber(1, CAMPAIGN_LIMITS.uses);
 export const batchSize = wholeNumber(1, CAMPAIGN_LIMITS.batchSize);
 const note = textUpTo(CAMPAIGN_LIMITS.note);
@@ -31,21 +33,23 @@ export const newTerms = z
   .object({
     kind: z.enum(["percent", "fixed"]),
     value: z.number(),
-    currency: omissible(currencyCode),
-    minSubtotalMinor: omissible(amountMinor).transform((minor) => minor ?? 0),
-    maxDiscountMinor: omissible(positiveAmount),
-    budgetMinor: omissible(positiveAmount),
-    categories: omissible(z.array(z.enum(EXPERIENCE_CATEGORIES)).max(EXPERIENCE_CATEGORIES.length)),
-    experienceIds: omissible(
+    currency: makeOptional(currencyCode),
+    minSubtotalMinor: makeOptional(amountMinor).transform((minor) => minor ?? 0),
+    maxDiscountMinor: makeOptional(positiveAmount),
+    budgetMinor: makeOptional(positiveAmount),
+    categories: makeOptional(
+      z.array(z.enum(EXPERIENCE_CATEGORIES)).max(EXPERIENCE_CATEGORIES.length),
+    ),
+    experienceIds: makeOptional(
       z
         .array(documentId)
         .max(CAMPAIGN_LIMITS.experiences, `Choose at most ${CAMPAIGN_LIMITS.experiences}.`),
     ),
-    firstBookingOnly: omissible(z.boolean()),
+    firstBookingOnly: makeOptional(z.boolean()),
     firstDay: calendarDay,
     lastDay: calendarDay,
     timeZone: timeZoneName,
-    note: omissible(note),
+    note: makeOptional(note),
   })
   .superRefine((terms, context) => {
     const flag = (field: keyof typeof terms, message: string) =>

@@ -4,7 +4,7 @@ import { cellsInRange } from "./cells";
 import type { FeedEntry } from "./entries";
 
 export const NEAR_RADIUS_KM = 50;
-export const WIDE_RADIUS_KM = 200;
+const WIDE_RADIUS_KM = 200;
 export const FEED_PAGE_SIZE = 10;
 
 export interface NearbyEntry extends FeedEntry {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { contract } from "../contract";
-import { latitude, longitude, textUpTo } from "../fields";
+import { latitude, longitude, makeOptional, textUpTo } from "../fields";
 import { type Place, PLACE_QUERY_LIMIT } from "../places";
 import type { Instant } from "../time";
 
@@ -9,7 +9,7 @@ export type SocialPlatform = "tiktok" | "instagram";
 /** The longest caption either platform allows is TikTok's. */
 export const CAPTION_LIMIT = 4000;
 /** A share can hold a whole caption as well as its link. */
-export const PASTE_LIMIT = 5000;
+const PASTE_LIMIT = 5000;
 
 /** A post as far as its platform would show it, which may be no further than the address. */
 export interface SocialPost {
@@ -37,7 +37,11 @@ export interface ImportPreview extends SocialPost {
 /** `url` is whatever was pasted or shared. The position favours the nearer of two namesakes. */
 export const importSocial = contract(
   "importSocial",
-  z.object({ url: textUpTo(PASTE_LIMIT), lat: latitude.optional(), lon: longitude.optional() }),
+  z.object({
+    url: textUpTo(PASTE_LIMIT),
+    lat: makeOptional(latitude),
+    lon: makeOptional(longitude),
+  }),
 ).gives<ImportPreview>();
 
 /** The catalogue experiences around a position that are most like a post. */

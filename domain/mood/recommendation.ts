@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { contract } from "../contract";
-import { latitude, longitude, textUpTo } from "../fields";
+import { latitude, longitude, makeOptional, textUpTo } from "../fields";
 import { type Instant, SECOND } from "../time";
 
 export const MOODS = ["chaos", "chill", "rave", "romantic", "curious"] as const;
@@ -49,8 +49,8 @@ export const moodRecommend = contract(
   "moodRecommend",
   z
     .object({
-      mood: moodName.optional(),
-      prompt: textUpTo(PROMPT_LIMIT).optional(),
+      mood: makeOptional(moodName),
+      prompt: makeOptional(textUpTo(PROMPT_LIMIT)),
       lat: latitude,
       lon: longitude,
     })

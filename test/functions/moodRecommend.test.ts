@@ -102,6 +102,11 @@ test("an experience indexed after one call is offered in the next call", async (
   expect((await ask({ mood: "rave" })).recommendedIds).toEqual([rave.id]);
 });
 
+test("a null prompt is treated as omitted", async () => {
+  await addListed(backend, [{}]);
+  expect(await ask({ mood: "chill", prompt: null })).toMatchObject({ source: "model" });
+});
+
 test("invented and repeated ids are dropped", async () => {
   const listed = await addListed(backend, times(2, { tags: ["chill"] }));
   const { source, recommendedIds } = await ask({ mood: "chill", prompt: "[model:invent]" });
