@@ -7,7 +7,7 @@ import { becomeHost } from "../../functions/src/accounts/roles";
 import { logError } from "../../functions/src/platform/log";
 import { addHost, addListing } from "../support/hosting";
 import { anAccount } from "../support/models";
-import { addAccount, addCoupon, addSlot } from "../support/records";
+import { addAccount, addBooking, addCoupon, addSlot } from "../support/records";
 import { openShop } from "../support/shop";
 import { tracesOf } from "../support/traces";
 
@@ -123,6 +123,16 @@ test("a host leaves no trace, and every future guest is refunded and told", asyn
   expect(await shop.read(`users/${traveller.id}/wishlist/${listing.id}`)).toMatchObject({
     title: listing.title,
   });
+});
+
+test("a host's call-off reason is removed from their guests' bookings", async () => {
+  await addBooking(shop, {
+    hostId: host.id,
+    status: "refunded",
+    callOffReason: `Write to ${host.email}`,
+  });
+  await shop.call(deleteAccount, host);
+  await expectGone(host);
 });
 
 test("a curator's coupons outlive them, unsigned", async () => {

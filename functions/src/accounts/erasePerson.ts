@@ -65,8 +65,13 @@ async function anonymiseBookings(backend: Backend, userId: string) {
     await commitTransition(backend, found.data(), giveUp);
     await found.ref.update({ userId: DELETED_USER_ID, travellerName: DELETED_USER_NAME });
   });
-  await forEachIn(bookings(backend.db).where("hostId", "==", userId), ({ ref }) =>
-    ref.update({ hostId: DELETED_USER_ID, posterKey: FieldValue.delete() }),
+  await forEachIn(bookings(backend.db).where("hostId", "==", userId), (booking) =>
+    booking.ref.update({
+      hostId: DELETED_USER_ID,
+      posterKey: FieldValue.delete(),
+      // `callOffReason` is free text, so it can contain the host's contact details.
+      callOffReason: booking.data().callOffReason ? HOST_LEFT : FieldValue.delete(),
+    }),
   );
 }
 
