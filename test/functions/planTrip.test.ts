@@ -45,6 +45,12 @@ test("drafts only what has an open slot, on its day by the venue's calendar", as
   expect(JSON.parse(backend.heard[0][1].content).experiences).toHaveLength(3);
 });
 
+test("finds an open slot beyond the 60 nearest experiences", async () => {
+  await addListed(backend, Array(70).fill(TOKYO));
+  const slot = await offer(0, "15:00", {}, { lat: TOKYO.lat + 0.1 });
+  expect((await plan()).stops).toMatchObject([{ slotId: slot.id }]);
+});
+
 test("a model that repeats, invents and double-books still gives a possible trip", async () => {
   const { experienceId, startsAt } = await offer(
     0,

@@ -15,6 +15,9 @@ test.each([
   "Your taste is trash.",
   "I forgot how dull you are.",
   "Nobody likes you.",
+  "Get up, you boring little person.",
+  "Move, you lazy sod!",
+  "Clearly you have no taste.",
 ])("stops %j", (text) => {
   expect(isOffensive(text)).toBe(true);
 });

@@ -29,10 +29,13 @@ const FILLER =
   anyOf(`a an absolute(?:ly)? being bit clearly complete(?:ly)? honestly just kind kinda
   little most of pretty quite really sad so such the too total(?:ly)? truly utter(?:ly)? very way`);
 
+const PERSON_NOUN = anyOf("creature git human lump man person sod thing tourist woman");
+
 const INSULTS = [
   NAME_CALLING,
   `you(?:'re| are| look| sound| seem| must be)(?: ${FILLER})* ${UNKIND}`,
-  `you(?: ${FILLER}| ${UNKIND})* ${UNKIND}(?=[.,!?]|$)`,
+  `you(?: ${FILLER}| ${UNKIND})* ${UNKIND}(?: ${FILLER})?(?: ${PERSON_NOUN})?(?=[.,!?]|$)`,
+  "you(?: have|'ve got| have got) no (?:brains?|friends|life|personality|taste)",
   `your (?:face|life|personality|question|taste) is(?: ${FILLER})* ${UNKIND}`,
   `(?:how|what an?) ${UNKIND} you (?:are|look|sound)`,
   "(?:nobody|no one) (?:likes|loves|wants|cares about) you",
