@@ -43,12 +43,15 @@ export async function readWorkingSet<State extends Tables<State>, Loaded>(
   );
 
   async function save(next: State): Promise<void> {
-    const edits = tables.flatMap((table) =>
-      Object.entries(changedEntries(state[table], next[table])).map(([id, model]) => ({
-        ref: db.doc(locations[table](id)),
-        fields: toStored(changedEntries(state[table][id] ?? {}, model as object)),
-      })),
-    );
+    const edits = tables
+      .flatMap((table) =>
+        Object.entries(changedEntries(state[table], next[table])).map(([id, model]) => ({
+          ref: db.doc(locations[table](id)),
+          fields: toStored(changedEntries(state[table][id] ?? {}, model as object)),
+        })),
+      )
+      // Two transitions in one group can cancel out, and Firestore rejects an empty update.
+      .filter(({ fields }) => Object.keys(fields).length > 0);
     if (edits.length === 0) return;
     const batch = db.batch();
     for (const { ref, fields } of edits) {
