@@ -1,9 +1,9 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configureStore } from "@reduxjs/toolkit";
 import { useDispatch, useSelector } from "react-redux";
 import { persistReducer, persistStore } from "redux-persist";
 import { appReducer, type AppState } from "./reducer";
 import { requests } from "./requests";
+import { sliceStorage } from "./sliceStorage";
 
 /** Raise this, with a redux-persist migration, whenever a persisted slice changes shape. */
 const STORED_VERSION = 1;
@@ -25,7 +25,7 @@ export function createAppStore() {
       {
         key: "oddjaunt",
         version: STORED_VERSION,
-        storage: AsyncStorage,
+        storage: sliceStorage,
         whitelist: PERSISTED,
         timeout: 0,
       },

@@ -28,8 +28,8 @@ import {
 test.beforeEach(({ allowErrors }) => allowErrors(OFFLINE_ERRORS));
 
 /** Returns the JSON string that redux-persist stored for `slice`. */
-async function readPersistedSlice(page, slice) {
-  return JSON.parse(await page.evaluate(() => localStorage.getItem("persist:oddjaunt")))[slice];
+function readPersistedSlice(page, slice) {
+  return page.evaluate((key) => localStorage.getItem(key), `persist:oddjaunt/${slice}`);
 }
 
 const expectOutboxLength = (page, length) =>
