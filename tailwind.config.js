@@ -18,9 +18,10 @@ module.exports = {
       strong: family("Inter_600SemiBold"),
     },
     fontSize: {
-      display: ["28px", "36px"],
-      title: ["22px", "29px"],
-      heading: ["17px", "23px"],
+      // With smaller line heights, iOS clips the accents of Baloo 2 capitals.
+      display: ["28px", "39px"],
+      title: ["22px", "31px"],
+      heading: ["17px", "24px"],
       field: "16px",
       body: ["15px", "21px"],
       small: ["13px", "18px"],

@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from "expo";
 import * as Linking from "expo-linking";
 import { clearSharedPayloads, getSharedPayloads } from "expo-sharing";
 
@@ -7,14 +8,17 @@ import { clearSharedPayloads, getSharedPayloads } from "expo-sharing";
  * Its `useIncomingShare` would also fetch whatever address was shared, from the phone.
  */
 export function watchShares(onShare: (text: string) => void): () => void {
-  function collect() {
+  // Expo Go has no share extension, and on iOS its `getSharedPayloads` throws.
+  if (isRunningInExpoGo()) return () => {};
+
+  function consumePayloads() {
     const payloads = getSharedPayloads();
     if (payloads.length === 0) return;
     clearSharedPayloads();
     onShare(payloads.map(({ value }) => value).join(" "));
   }
 
-  collect();
-  const subscription = Linking.addEventListener("url", collect);
+  consumePayloads();
+  const subscription = Linking.addEventListener("url", consumePayloads);
   return () => subscription.remove();
 }

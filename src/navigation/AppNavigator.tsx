@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 import { useTranslation } from "react-i18next";
+import { ScreenErrorBoundary } from "../components/navigation/ScreenErrorBoundary";
 import { AccountContext, isSettled } from "../hooks/account/useAccount";
 import { useSession } from "../hooks/account/useSession";
 import { useDeviceWatchers } from "../hooks/useDeviceWatchers";
@@ -33,6 +34,7 @@ export function AppNavigator() {
         {/* `lastUnhandled` opens a link that arrived before sign-in, once its screen exists. */}
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
           UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         >
           {Object.entries(account ? signedInRoutes : gateRoutes).map(([name, { screen }]) => (

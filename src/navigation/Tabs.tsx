@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { ScreenErrorBoundary } from "../components/navigation/ScreenErrorBoundary";
 import { TabBar } from "../components/navigation/TabBar";
 import { useInterruptedPayment } from "../hooks/booking/useInterruptedPayment";
 import { useIncomingShares } from "../hooks/imports/useIncomingShares";
@@ -18,7 +19,11 @@ export function Tabs() {
   const hasUnread = useHasUnread();
 
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenErrorBoundary isTab>{children}</ScreenErrorBoundary>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="Mood" component={MoodScreen} />
       <Tab.Screen name="Trips" component={TripsScreen} />

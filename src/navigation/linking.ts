@@ -1,5 +1,5 @@
 import type { LinkingOptions } from "@react-navigation/native";
-import { createURL } from "expo-linking";
+import { createURL, getLinkingURL } from "expo-linking";
 import type { StackRoutes, TabRoutes } from "../types/navigation";
 import { firstRunRoutes, signedInRoutes, signedOutRoutes } from "./routes";
 
@@ -15,6 +15,8 @@ const routes = Object.entries({ ...signedOutRoutes, ...firstRunRoutes, ...signed
 
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: [createURL("")],
+  // The default has a 150 ms timeout, which drops the link on a slow cold start.
+  getInitialURL: getLinkingURL,
   config: {
     // A screen opened by link has the tabs behind it, so that Back has somewhere to go.
     initialRouteName: "Tabs",

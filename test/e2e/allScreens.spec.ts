@@ -5,7 +5,7 @@ import { randomCode } from "../../functions/src/platform/randomCode";
 import { addSlot } from "../support/records";
 import { addMessages, addThread } from "../support/threads";
 import { addPlan, addSaves } from "../support/trips";
-import { callAs, expect, expectAccessible, signIn, test } from "./support";
+import { callAs, expect, expectAccessible, getButton, getTab, signIn, test } from "./support";
 import { callCreateBooking, confirmPayment } from "./support/checkout";
 
 const LONGEST_TITLE =
@@ -162,4 +162,18 @@ test("the curator's screens are accessible and fit 320 px", async ({
     `/curator/coupons/${batch.code}`,
     `/curator/coupons/${batch.code}/codes`,
   ]);
+});
+
+test("a render error is contained to its screen", async ({
+  page,
+  user,
+  publishExperience,
+  allowErrors,
+}) => {
+  allowErrors(/TypeError/);
+  await publishExperience({ category: "not-a-category" });
+  await signIn(page, user);
+  await expect(getButton(page, "Try again")).toBeVisible();
+  await getTab(page, "Profile").click();
+  await expect(getButton(page, "Sign out")).toBeVisible();
 });

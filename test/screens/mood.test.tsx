@@ -11,10 +11,11 @@ import { selectOwn } from "../../src/store/ownLists";
 import { anExperience } from "../support/models";
 import { press, renderScreen, screen, typeInto } from "./support";
 
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 
 const kayak = anExperience();
-const live = { experiences: [kayak] };
+const live = { [`experiences/${kayak.id}`]: kayak };
 const recommendation = { source: "model", reply: "Go and float.", recommendedIds: [kayak.id] };
 const NEEDS_CONNECTION = "This needs a connection. Reconnect and try again.";
 

@@ -78,7 +78,7 @@ export function steam(b: Brush, place: Placement) {
 }
 
 /** A leafy stem, 200 long, that grows up from the placement and sways. */
-export function frond(b: Brush, place: Placement, colour: string) {
+function drawFrond(b: Brush, place: Placement, colour: string) {
   const lean = place.rotate ?? 0;
   b.group({ ...place, rotate: lean + 0.025 * b.wave(1, lean) }, () => {
     b.stroke("M0 0 Q0 -90 24 -180", colour, 4);
@@ -97,7 +97,7 @@ export function frond(b: Brush, place: Placement, colour: string) {
 export function fern(b: Brush, place: Placement, colour: string) {
   b.group(place, () => {
     for (const rotate of [-0.75, -0.1, 0.55])
-      frond(b, { rotate, scale: 1 - 0.25 * Math.abs(rotate) }, colour);
+      drawFrond(b, { rotate, scale: 1 - 0.25 * Math.abs(rotate) }, colour);
   });
 }
 

@@ -40,6 +40,7 @@ export function HeroPage({ experience, playback, actions, children }: HeroPagePr
         {actions}
       </Layer>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
           setIsPastHero(nativeEvent.contentOffset.y > heroHeight - top - BAR_HEIGHT)

@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from "react";
-import { KeyboardAvoidingView, Modal, Pressable } from "react-native";
+import { type PropsWithChildren, useEffect } from "react";
+import { KeyboardAvoidingView, Linking, Modal, Pressable } from "react-native";
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
@@ -10,6 +10,12 @@ interface OverlayProps extends PropsWithChildren {
 
 /** Dims the screen. A tap outside, Escape or Android's back closes it. */
 export function Overlay({ label, onClose, className, children }: OverlayProps) {
+  // A deep link navigates underneath the modal, and iOS cannot present a second modal over it.
+  useEffect(() => {
+    const subscription = Linking.addEventListener("url", onClose);
+    return () => subscription.remove();
+  }, [onClose]);
+
   return (
     <Modal
       transparent

@@ -4,6 +4,7 @@ import { type Tone, TONES } from "../../theme";
 import type { IconName } from "../../types/icon";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement";
 
 const ICONS: Record<Tone, IconName> = {
   neutral: "info",
@@ -22,6 +23,7 @@ interface NoticeProps extends PropsWithChildren {
 
 /** A line of feedback in place. Children, such as buttons, go under the message. */
 export function Notice({ message, tone = "bad", icon = ICONS[tone], children }: NoticeProps) {
+  useVoiceOverAnnouncement(tone === "bad" ? message : undefined);
   if (!message) return null;
   const { color, ground } = TONES[tone];
   return (

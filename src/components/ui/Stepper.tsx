@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "./IconButton";
+import { RowLabel } from "./RowLabel";
 import { Text } from "./Text";
 
 interface StepperProps {
@@ -18,14 +19,7 @@ export function Stepper({ label, hint, value, min, max, onChange }: StepperProps
   const things = label.toLowerCase();
   return (
     <View className="flex-row items-center gap-1">
-      <View className="flex-1">
-        <Text variant="strong">{label}</Text>
-        {hint ? (
-          <Text variant="small" color="muted">
-            {hint}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel label={label} hint={hint} />
       <IconButton
         icon="minus"
         variant="tint"

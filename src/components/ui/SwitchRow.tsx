@@ -1,5 +1,5 @@
 import { Pressable, View } from "react-native";
-import { Text } from "./Text";
+import { RowLabel } from "./RowLabel";
 
 interface SwitchRowProps {
   label: string;
@@ -18,14 +18,7 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
       onPress={() => onChange(!value)}
       className="min-h-11 flex-row items-center gap-3 active:opacity-70"
     >
-      <View className="flex-1">
-        <Text variant="strong">{label}</Text>
-        {hint ? (
-          <Text variant="small" color="muted">
-            {hint}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel label={label} hint={hint} />
       <View
         className={`w-12 rounded-full p-0.5 ${value ? "items-end bg-action" : "items-start bg-muted/60"}`}
       >
