@@ -14,11 +14,13 @@ interface OfferBannerProps {
   code: string;
   terms?: CouponTerms;
   problem?: Failure;
+  /** Limits the terms to one line, so that the banner clears the feed's buttons on a small phone. */
+  isCompact?: boolean;
   onDismiss(): void;
 }
 
 /** A coupon that arrived by link: what it gives, or why it gives nothing. */
-export function OfferBanner({ code, terms, problem, onDismiss }: OfferBannerProps) {
+export function OfferBanner({ code, terms, problem, isCompact, onDismiss }: OfferBannerProps) {
   const { t } = useTranslation();
   const { color, ground } = TONES[terms ? "good" : "caution"];
   return (
@@ -31,7 +33,7 @@ export function OfferBanner({ code, terms, problem, onDismiss }: OfferBannerProp
         <Text variant="smallStrong" color={color}>
           {terms ? t("coupon.offer", { code, discount: describeDiscount(terms) }) : code}
         </Text>
-        <Text variant="small" color={color} numberOfLines={3}>
+        <Text variant="small" color={color} numberOfLines={isCompact && terms ? 1 : 3}>
           {terms ? describeConditions(terms) : problem && describeCouponRefusal(problem)}
         </Text>
       </View>

@@ -40,7 +40,7 @@ export function FeedScreen() {
         onChooseCity={chooseCity}
         onCategory={setCategory}
       >
-        {banner && <OfferBanner {...banner} />}
+        {banner && <OfferBanner isCompact {...banner} />}
       </FeedHeader>
       {isChoosingCity && <DestinationSheet onClose={() => setIsChoosingCity(false)} />}
     </View>
