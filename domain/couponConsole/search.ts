@@ -10,12 +10,12 @@ export function searchKey(typed: string): string {
 }
 
 /**
- * Every key that finds a campaign, since Firestore has no text search: any part of its name, its
- * note from the start of any word, and the empty search.
+ * Every key that finds a campaign, since Firestore has no text search: any substring of `name`,
+ * and `note` from the start of any word.
  */
 export function searchKeysFor(name: string, note = ""): string[] {
   const keys = [[...name], foldedWords(note)]
     .flatMap((parts) => parts.map((_, start) => keyCharacters(parts.slice(start))))
     .flatMap((tail) => tail.map((_, last) => tail.slice(0, last + 1).join("")));
-  return [...new Set(["", ...keys])];
+  return [...new Set(keys)];
 }

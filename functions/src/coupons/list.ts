@@ -25,15 +25,16 @@ export const listCoupons = endpoint(
       };
     }
 
-    const query = await resume(listQuery(db, key, state, new Date(now)), campaigns(db), after);
+    const query = await resume(buildListQuery(db, key, state, new Date(now)), campaigns(db), after);
     const { items, next } = await firstPage(query, SCREENFUL);
     return { items: items.map((campaign) => summariseCampaign(campaign, now)), next };
   },
 );
 
 /** `campaignState` as queries, so that a page costs the same however rare its state is. */
-function listQuery(db: Firestore, key: string, state: CampaignState | undefined, now: Date) {
-  const matching = campaigns(db).where("searchKeys", "array-contains", key);
+function buildListQuery(db: Firestore, key: string, state: CampaignState | undefined, now: Date) {
+  // Batch codes share the collection, but lack every field that these queries order by.
+  const matching = key ? campaigns(db).where("searchKeys", "array-contains", key) : campaigns(db);
   const active = matching.where("active", "==", true);
   switch (state) {
     case undefined:
