@@ -166,14 +166,17 @@ test("the curator's screens are accessible and fit 320 px", async ({
 
 test("a render error is contained to its screen", async ({
   page,
+  backend,
   user,
   publishExperience,
   allowErrors,
 }) => {
   allowErrors(/TypeError/);
-  await publishExperience({ category: "not-a-category" });
+  const { id } = await publishExperience({ category: "not-a-category" });
   await signIn(page, user);
   await expect(getButton(page, "Try again")).toBeVisible();
+  // Other tests list the whole catalogue, so the invalid listing must not outlive this one.
+  await backend.db.doc(`experiences/${id}`).delete();
   await getTab(page, "Profile").click();
   await expect(getButton(page, "Sign out")).toBeVisible();
 });

@@ -16,7 +16,7 @@ test("a new user goes from sign-up to a ticket for two on the sample catalogue",
 
   await getButton(page, "Book").click();
   // Some sample slots have one seat left, so select the first day that has two.
-  const dayChips = getButton(page, /^\w{3} \d+ \w{3}$/);
+  const dayChips = page.getByRole("button", { name: /^\w{3} \d+ \w{3}$/, disabled: false });
   for (let dayIndex = 0; await getButton(page, "More guests").isDisabled(); dayIndex++) {
     await dayChips.nth(dayIndex).click();
   }

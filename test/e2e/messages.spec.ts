@@ -1,7 +1,7 @@
 import { addBooking } from "../support/records";
 import { addMessages, addThread } from "../support/threads";
 import { expect, getButton, getExactText, getTab, signIn, test } from "./support";
-import { sendMessage } from "./support/trips";
+import { submitMessage } from "./support/trips";
 
 function scrollUpTo(page, locator) {
   return expect(async () => {
@@ -23,11 +23,11 @@ test("a traveller and a host see each other's messages live", async ({
   await signIn(page, await createUser(), `/experience/${experience.id}`);
 
   await getButton(page, "Message host").click();
-  await sendMessage(page, "Will I get <b>wet</b>?");
+  await submitMessage(page, "Will I get <b>wet</b>?");
   await getButton(hostPage, /^Sam Traveller.*Will I get <b>wet<\/b>\?/).click();
-  await sendMessage(hostPage, "Only a little.");
+  await submitMessage(hostPage, "Only a little.");
   await expect(getExactText(page, "Only a little.")).toBeVisible();
-  await sendMessage(page, "See you there");
+  await submitMessage(page, "See you there");
   await expect(getExactText(hostPage, "See you there")).toBeVisible();
 });
 
@@ -69,7 +69,7 @@ test("a ticket holder can message the host of an archived listing", async ({
 
   await getButton(page, "Message host").click();
   await expect(page.getByRole("heading", { name: "Harbour Lanterns" })).toBeVisible();
-  await sendMessage(page, "Is my ticket still good?");
+  await submitMessage(page, "Is my ticket still good?");
   await expect(getExactText(page, /^Sent /)).toBeVisible();
 });
 

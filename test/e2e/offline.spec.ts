@@ -22,7 +22,7 @@ import {
   moveItem,
   openTripsPane,
   renameItinerary,
-  sendMessage,
+  submitMessage,
 } from "./support/trips";
 
 test.beforeEach(({ allowErrors }) => allowErrors(OFFLINE_ERRORS));
@@ -76,8 +76,8 @@ test("offline edits and the ticket survive restarts, and each edit is sent once 
   await blockBackend(page);
   await page.reload();
   await expect(getExactText(page, "Bring a towel")).toBeVisible();
-  await sendMessage(page, "Which dock?");
-  await sendMessage(page, "We are two");
+  await submitMessage(page, "Which dock?");
+  await submitMessage(page, "We are two");
   await expect(getExactText(page, "Waiting to send")).toHaveCount(2);
   await getButton(page, "Back").click();
   await getButton(page, "Save to wishlist").click();
@@ -132,7 +132,7 @@ test("a crash between a write and its acknowledgement duplicates nothing", async
   await expect.poll(() => readPersistedSlice(page, "always")).toContain("Long weekend");
 
   await context.setOffline(true);
-  await sendMessage(page, "Which dock?");
+  await submitMessage(page, "Which dock?");
   await getButton(page, "Back").click();
   await openTripsPane(page, "Itineraries");
   await getButton(page, /^Long weekend/).click();
@@ -244,7 +244,7 @@ test("a second account on the device gets no data or unsent edits of the first",
   await addPlan(backend, firstUser, [["Secret beach"]]);
   await addBooking(backend, { userId: firstUser.id });
   await signIn(page, firstUser, `/messages/${experience.id}`);
-  await sendMessage(page, "A private question");
+  await submitMessage(page, "A private question");
   await expect(getExactText(page, /^Sent /)).toBeVisible();
   await getButton(page, "Back").click();
   await expect(getButton(page, "Save to wishlist")).toBeVisible();

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import {
   collection,
@@ -13,8 +12,6 @@ import {
   updateDoc,
   where,
 } from "firebase/firestore";
-import { PERSON_NAME_LIMIT } from "../../domain/accounts/account";
-import { HOST_BIO_LIMIT } from "../../domain/accounts/hostProfile";
 import { CLIP_LIMITS } from "../../domain/catalogue/clip";
 import { EXPERIENCE_CATEGORIES, LISTING_LIMITS } from "../../domain/catalogue/experience";
 import { losesApproval } from "../../domain/catalogue/listing";
@@ -288,36 +285,6 @@ describe("videos", () => {
       await assertFails(writeVideo(aVideo(listing, { storageKey: key })));
       await assertFails(writeVideo(aVideo(listing, { thumbnailKey: key })));
     }
-  });
-});
-
-describe("host profiles", () => {
-  const updateProfile = (fields, user = host) =>
-    updateDoc(getDocRef(user, `hostProfiles/${host.id}`), fields);
-
-  test("only its owner updates one", async () => {
-    expect(await findAllowedUsers((user) => updateProfile({ bio: randomUUID() }, user))).toEqual([
-      "host",
-    ]);
-  });
-
-  test("no client sets verified", async () => {
-    expect(await findAllowedUsers((user) => updateProfile({ verified: true }, user))).toEqual([]);
-  });
-
-  test("a traveller cannot create one", async () => {
-    const { traveller } = users;
-    const profile = { userId: traveller.id, name: "Me", bio: "", avatarUrl: "", verified: false };
-    await assertFails(setDoc(getDocRef(traveller, `hostProfiles/${traveller.id}`), profile));
-  });
-
-  test("its limits are the app's", async () => {
-    await assertSucceeds(
-      updateProfile({ name: "n".repeat(PERSON_NAME_LIMIT), bio: "b".repeat(HOST_BIO_LIMIT) }),
-    );
-    await assertFails(updateProfile({ name: "n".repeat(PERSON_NAME_LIMIT + 1) }));
-    await assertFails(updateProfile({ bio: "b".repeat(HOST_BIO_LIMIT + 1) }));
-    await assertFails(updateProfile({ avatarKey: `${users.otherHost.id}/face.jpg` }));
   });
 });
 

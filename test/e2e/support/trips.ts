@@ -41,7 +41,7 @@ export function expectItinerary(page, itemNamesByDay) {
     .toEqual(expectedLabels);
 }
 
-export async function sendMessage(page, text) {
+export async function submitMessage(page, text) {
   await getField(page, "Write a message").fill(text);
   await getButton(page, "Send").click();
 }
