@@ -88,8 +88,8 @@ test("a ticket gives the host's reason for calling off, and the refund", async (
 });
 
 test("My bookings shows a hold past heldUntil as expired before the sweep runs", async () => {
-  const lapsed = aBooking({ status: "held", heldUntil: Date.now() - 1 });
-  await renderScreen(BookingsPane, { live: { "bookings/current": [aBooking(), lapsed] } });
+  const expiredHold = aBooking({ status: "held", heldUntil: Date.now() - 1 });
+  await renderScreen(BookingsPane, { live: { "bookings/current": [aBooking(), expiredHold] } });
   const labels = screen.getAllByText(/^(Upcoming|Paid|Past and cancelled|Expired|On hold)$/);
   expect(labels.map((text) => text.props.children)).toEqual([
     "Upcoming",
