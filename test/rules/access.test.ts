@@ -1,7 +1,7 @@
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import { deletionMarker } from "../../functions/src/platform/collections";
 import { aBooking, aCoupon, anAccount, anExperience, aSlot } from "../support/models";
-import { isAllowed, openClients } from "./clients";
+import { findAllowedNames, openClients } from "./clients";
 
 const USERS = {
   owner: anAccount({ id: "owner" }),
@@ -54,14 +54,8 @@ beforeAll(async () => {
 });
 afterAll(() => clients.close());
 
-/** Runs `operation` as each user, and returns the names of those the rules allow. */
-async function findAllowedUsers(operation) {
-  const names = [];
-  for (const [name, user] of Object.entries(USERS)) {
-    if (await isAllowed(operation(clients.as(user)))) names.push(name);
-  }
-  return names;
-}
+const findAllowedUsers = (operation) =>
+  findAllowedNames(USERS, (user) => operation(clients.as(user)));
 
 describe.each(DOCUMENTS)("%s", (path, expectedReaders) => {
   test(`is readable by: ${expectedReaders.join(", ") || "no client"}`, async () => {

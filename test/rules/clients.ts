@@ -36,3 +36,15 @@ export async function isAllowed(operation) {
     return false;
   }
 }
+
+/**
+ * Runs `operation(user)` for each of `usersByName`, and returns the names that the rules allow. The
+ * first user runs last, so that an owner's write cannot be the cause of another user's denial.
+ */
+export async function findAllowedNames(usersByName, operation) {
+  const names = [];
+  for (const [name, user] of Object.entries(usersByName).reverse()) {
+    if (await isAllowed(operation(user))) names.unshift(name);
+  }
+  return names;
+}

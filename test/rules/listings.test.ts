@@ -20,7 +20,7 @@ import { deletionMarker } from "../../functions/src/platform/collections";
 import { addHost, addListing, aVideo } from "../support/hosting";
 import { anExperience } from "../support/models";
 import { addAccount } from "../support/records";
-import { isAllowed, openClients } from "./clients";
+import { findAllowedNames, isAllowed, openClients } from "./clients";
 
 let clients, backend, host, users;
 
@@ -42,15 +42,7 @@ const SIGNED_IN = ["host", "otherHost", "traveller", "curator"];
 const UNAPPROVED = ["draft", "pending", "rejected", "archived"];
 
 const getDocRef = (user, path) => doc(clients.as(user), path);
-
-/** Runs `attempt` as each user. The host runs last, so their write cannot cause another's denial. */
-async function findAllowedUsers(attempt) {
-  const names = [];
-  for (const [name, user] of Object.entries(users).reverse()) {
-    if (await isAllowed(attempt(user))) names.unshift(name);
-  }
-  return names;
-}
+const findAllowedUsers = (operation) => findAllowedNames(users, operation);
 
 function createListing(user, fields = {}) {
   const draft = anExperience({

@@ -2,7 +2,7 @@ import { Pressable, View } from "react-native";
 import { type Tone, TONES } from "../../theme";
 import type { IconName } from "../../types/icon";
 import { Icon } from "./Icon";
-import { Text } from "./Text";
+import { RowLabel } from "./RowLabel";
 
 interface FactRowProps {
   icon: IconName;
@@ -21,14 +21,7 @@ export function FactRow({ icon, title, detail, tone = "action", onPress }: FactR
       <View className={`h-10 w-10 items-center justify-center rounded-full ${TONES[tone].ground}`}>
         <Icon name={icon} size={18} color={TONES[tone].color} />
       </View>
-      <View className="flex-1">
-        <Text variant="strong">{title}</Text>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel label={title} hint={detail} />
     </>
   );
   if (!onPress) return <View className={ROW}>{content}</View>;
