@@ -14,7 +14,7 @@ interface OfferBannerProps {
   code: string;
   terms?: CouponTerms;
   problem?: Failure;
-  /** Limits the terms to one line, so that the banner clears the feed's buttons on a small phone. */
+  /** Limits the terms to one line, so that the banner covers less of the video. */
   isCompact?: boolean;
   onDismiss(): void;
 }

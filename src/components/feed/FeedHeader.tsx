@@ -58,7 +58,8 @@ export function FeedHeader({
             />
           ))}
         </ChipRow>
-        {children}
+        {/* On a short screen the overlay's button column reaches this row, so its width stays free. */}
+        {children && <Layer className="pr-14">{children}</Layer>}
       </Layer>
     </Layer>
   );
